@@ -1,0 +1,63 @@
+import type { ExpoConfig } from 'expo/config';
+
+// The palette's page and accent colours. Expo cannot import TypeScript from here.
+const PAGE = { light: '#FFFFFF', dark: '#0F1218' };
+const ACCENT = '#1F6FEB';
+
+const APP_ID = 'app.scorepredictor';
+
+// Only a development build needs the network, to reach Metro.
+const isDevelopmentBuild = process.env.DEVELOPMENT_BUILD === '1';
+
+const config: ExpoConfig = {
+  name: 'Score Predictor',
+  slug: 'score-predictor',
+  description: 'An offline score predictor and practice tracker for AP® exams.',
+  version: '1.0.0',
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: []
+    }
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    predictiveBackGestureEnabled: false,
+    adaptiveIcon: {
+      backgroundColor: ACCENT,
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png'
+    },
+    blockedPermissions: [
+      ...(isDevelopmentBuild ? [] : ['INTERNET']),
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE'
+    ].map((name) => `android.permission.${name}`)
+  },
+  web: { output: 'single', favicon: './assets/splash-icon.png' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: PAGE.light,
+        dark: { image: './assets/splash-icon.png', backgroundColor: PAGE.dark }
+      }
+    ]
+  ]
+};
+
+export default config;
