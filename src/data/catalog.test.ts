@@ -1,0 +1,53 @@
+import { rawFrom } from '../../testing/papers';
+import { predict } from '../lib/score';
+import { unitValuesOf } from '../lib/units';
+import { EXAMS, findExam } from './catalog';
+
+test('23 exams have distinct ids, and eight change in May 2027', () => {
+  expect(EXAMS).toHaveLength(23);
+  expect(new Set(EXAMS.map(({ id }) => id)).size).toBe(23);
+  expect(EXAMS.filter(({ may2027 }) => may2027)).toHaveLength(8);
+});
+
+test('no exam is found under the name of an object property', () => {
+  expect(findExam('constructor')).toBeUndefined();
+});
+
+describe.each(EXAMS)('$name', (exam) => {
+  const { sections, cutoffs, closeMargin, cutoffRange } = exam;
+
+  test('weights sum to exactly 1', () => {
+    const units = unitValuesOf(exam);
+    const total = units.sections.reduce(
+      (sum, { section, unitValue }) => sum + section.maxRaw * unitValue,
+      0
+    );
+    expect(total).toBe(units.fullMarks);
+    expect(Number.isSafeInteger(total * 2001)).toBe(true);
+    expect(sections.reduce((sum, { weight }) => sum + weight, 0)).toBeCloseTo(1, 12);
+  });
+
+  test('sections have distinct ids, and one is multiple choice', () => {
+    expect(new Set(sections.map(({ id }) => id)).size).toBe(sections.length);
+    expect(sections.filter(({ kind }) => kind === 'mc')).toHaveLength(1);
+  });
+
+  test('cutoffs rise by at least twice the margin and lie in their ranges', () => {
+    let previous = 0;
+    for (const key of ['s2', 's3', 's4', 's5']) {
+      expect(cutoffs[key] - previous).toBeGreaterThanOrEqual(2 * closeMargin);
+      expect(cutoffs[key]).toBeGreaterThanOrEqual(cutoffRange[key][0]);
+      expect(cutoffs[key]).toBeLessThanOrEqual(cutoffRange[key][1]);
+      previous = cutoffs[key];
+    }
+  });
+
+  test('zeros give a 1 and full marks a clear 5', () => {
+    const fullMarks = rawFrom(
+      exam,
+      sections.map(({ maxRaw }) => maxRaw)
+    );
+    expect(predict(exam, rawFrom(exam, []))).toEqual({ composite: 0, scoreLow: 1, scoreHigh: 1 });
+    expect(predict(exam, fullMarks)).toEqual({ composite: 100, scoreLow: 5, scoreHigh: 5 });
+  });
+});

@@ -1,0 +1,28 @@
+import { ENGLISH } from './exams/english';
+import { HISTORY } from './exams/history';
+import { MATH_AND_CS } from './exams/mathAndCs';
+import { SCIENCES } from './exams/sciences';
+import { SOCIAL_SCIENCES } from './exams/socialSciences';
+import type { ExamFormat } from './types';
+
+export const EXAMS: readonly ExamFormat[] = [
+  ...MATH_AND_CS,
+  ...SCIENCES,
+  ...SOCIAL_SCIENCES,
+  ...HISTORY,
+  ...ENGLISH
+];
+
+const examsById = new Map(EXAMS.map((exam) => [exam.id, exam]));
+
+/** For an id from outside: a link or a stored record. */
+export function findExam(id: string): ExamFormat | undefined {
+  return examsById.get(id);
+}
+
+/** For an id that has already been checked. */
+export function examWithId(id: string): ExamFormat {
+  const exam = findExam(id);
+  if (!exam) throw new Error(`No exam has the id ${id}`);
+  return exam;
+}

@@ -1,0 +1,28 @@
+import type { ExamFormat } from '../data/types';
+
+export type ChartPoint = { index: number; composite: number };
+
+/**
+ * The points of a line that is `columns` wide. With more tests than columns, each column keeps its
+ * lowest and highest, so no peak is lost and drawing stays bounded.
+ */
+export function linePoints(composites: readonly number[], columns: number): ChartPoint[] {
+  const points = composites.map((composite, index) => ({ index, composite }));
+  const perColumn = Math.ceil(points.length / columns);
+  const kept = new Set([points[0], points.at(-1)]);
+  for (let start = 0; start < points.length; start += perColumn) {
+    const column = points.slice(start, start + perColumn);
+    kept.add(column.reduce((low, point) => (point.composite < low.composite ? point : low)));
+    kept.add(column.reduce((high, point) => (point.composite >= high.composite ? point : high)));
+  }
+  return points.filter((point) => kept.has(point));
+}
+
+/** The lowest and highest composite on the chart: every point and every cutoff fits between. */
+export function shownRange(
+  { cutoffs }: ExamFormat,
+  points: readonly ChartPoint[]
+): [number, number] {
+  const composites = points.map(({ composite }) => composite);
+  return [Math.min(cutoffs.s2, ...composites), Math.max(cutoffs.s5, ...composites)];
+}

@@ -1,0 +1,45 @@
+import type { ExamFormat, Section } from '../data/types';
+
+// Floating point puts many composites 0.1 too low, so the rules work in whole numbers.
+
+export const TENTHS_IN_FULL_MARKS = 1000;
+
+export function toTenths(percent: number): number {
+  return Math.round(percent * 10);
+}
+
+export type UnitValues = {
+  /** What a perfect paper is worth. */
+  fullMarks: number;
+  /** What one raw unit of each section is worth, in exam order. */
+  sections: { section: Section; unitValue: number }[];
+};
+
+function greatestCommonDivisor(a: number, b: number): number {
+  return b === 0 ? a : greatestCommonDivisor(b, a % b);
+}
+
+function unitDenominator({ exactWeight, maxRaw }: Section): number {
+  return exactWeight[1] * maxRaw;
+}
+
+function overCommonDenominator(sections: readonly Section[]): UnitValues {
+  const fullMarks = sections
+    .map(unitDenominator)
+    .reduce((multiple, next) => (multiple * next) / greatestCommonDivisor(multiple, next), 1);
+  return {
+    fullMarks,
+    sections: sections.map((section) => ({
+      section,
+      unitValue: (section.exactWeight[0] * fullMarks) / unitDenominator(section)
+    }))
+  };
+}
+
+const valuesByExam = new WeakMap<ExamFormat, UnitValues>();
+
+export function unitValuesOf(exam: ExamFormat): UnitValues {
+  const values = valuesByExam.get(exam) ?? overCommonDenominator(exam.sections);
+  valuesByExam.set(exam, values);
+  return values;
+}
