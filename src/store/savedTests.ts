@@ -1,0 +1,120 @@
+import { create } from 'zustand';
+import type { PracticeTest } from '../data/types';
+import { inDateOrder } from '../lib/history';
+import { editedTest, type TestResult } from '../lib/records';
+import { isTest, parseJson } from './shapes';
+import { enqueue, type Device, type Outcome } from './storage';
+
+/** Android writes a value above about 2 MB and then cannot read it back. */
+export const MAX_STORED_BYTES = 1_800_000;
+
+type SavedTests = {
+  /** The stored text, to tell whether a re-read brings anything new. */
+  text: string | null;
+  /** All that is stored. What this release cannot use is written back untouched. */
+  records: readonly unknown[];
+  /** The usable records, oldest first. */
+  tests: readonly PracticeTest[];
+  hasReadFailed: boolean;
+  hasSetAside: boolean;
+};
+
+export const useSavedTests = create<SavedTests>(() => ({
+  text: null,
+  records: [],
+  tests: [],
+  hasReadFailed: false,
+  hasSetAside: false
+}));
+
+function show(text: string | null, records: readonly unknown[]): void {
+  const checked = new Set<unknown>(useSavedTests.getState().tests);
+  const usable = records.filter(
+    (record): record is PracticeTest => checked.has(record) || isTest(record)
+  );
+  const onePerId = new Map(usable.map((test) => [test.id, test]));
+  const tests = inDateOrder([...onePerId.values()]);
+  useSavedTests.setState({ text, records, tests, hasReadFailed: false });
+}
+
+/** Moves text that is not a list of tests to where no save will overwrite it. */
+async function setAside(device: Device, text: string): Promise<void> {
+  const earlier = await device.read('tests.unreadable');
+  const parsed = parseJson(earlier ?? '[]');
+  const kept: unknown[] = Array.isArray(parsed) ? parsed : [earlier];
+  await device.write('tests.unreadable', JSON.stringify([...new Set([...kept, text])]));
+  await device.remove('tests');
+  show(null, []);
+  useSavedTests.setState({ hasSetAside: true });
+}
+
+async function reread(device: Device): Promise<SavedTests> {
+  try {
+    const text = await device.read('tests');
+    if (text === useSavedTests.getState().text) {
+      useSavedTests.setState({ hasReadFailed: false });
+    } else {
+      const records = parseJson(text ?? '[]');
+      if (Array.isArray(records)) show(text, records);
+      else await setAside(device, text ?? '');
+    }
+    return useSavedTests.getState();
+  } catch (error) {
+    useSavedTests.setState({ hasReadFailed: true });
+    throw error;
+  }
+}
+
+async function write(device: Device, records: unknown[], maxBytes?: number): Promise<Outcome> {
+  const text = JSON.stringify(records);
+  if (maxBytes && new TextEncoder().encode(text).length > maxBytes) return 'full';
+  await device.write('tests', text);
+  show(text, records);
+  return 'done';
+}
+
+export function loadTests(): Promise<Outcome> {
+  return enqueue(async (device) => void (await reread(device)));
+}
+
+export function addTest(test: PracticeTest): Promise<Outcome> {
+  return enqueue(async (device) => {
+    const { records } = await reread(device);
+    return write(device, [...records, test], MAX_STORED_BYTES);
+  });
+}
+
+export function updateTest(id: string, result: TestResult): Promise<Outcome> {
+  return enqueue(async (device) => {
+    const { records, tests } = await reread(device);
+    const test = tests.find((candidate) => candidate.id === id);
+    if (!test) return 'gone';
+    return write(
+      device,
+      records.map((record) => (record === test ? editedTest(test, result) : record))
+    );
+  });
+}
+
+export function deleteTest(id: string): Promise<Outcome> {
+  return enqueue(async (device) => {
+    const { records, tests } = await reread(device);
+    const test = tests.find((candidate) => candidate.id === id);
+    return test
+      ? write(
+          device,
+          records.filter((record) => record !== test)
+        )
+      : 'done';
+  });
+}
+
+export async function eraseTests(device: Device): Promise<void> {
+  await device.remove('tests.unreadable');
+  await device.remove('tests');
+  useSavedTests.setState(useSavedTests.getInitialState());
+}
+
+export function dismissSetAside(): void {
+  useSavedTests.setState({ hasSetAside: false });
+}

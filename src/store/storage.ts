@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export type StorageKey = 'tests' | 'tests.unreadable' | 'examPrefs' | 'settings';
+
+export type Device = {
+  read: (key: StorageKey) => Promise<string | null>;
+  write: (key: StorageKey, text: string) => Promise<void>;
+  remove: (key: StorageKey) => Promise<void>;
+};
+
+const device: Device = {
+  read: (key) => AsyncStorage.getItem(key),
+  write: (key, text) => AsyncStorage.setItem(key, text),
+  remove: (key) => AsyncStorage.removeItem(key)
+};
+
+/** How a job ended: `full` is the size limit, `gone` a test deleted elsewhere. */
+export type Outcome = 'done' | 'failed' | 'full' | 'gone';
+
+let queue: Promise<Outcome> = Promise.resolve('done');
+
+/** The only way to storage. Jobs run one at a time, so none overwrites another's change. */
+export function enqueue(job: (device: Device) => Promise<Outcome | void>): Promise<Outcome> {
+  queue = queue
+    .then(() => job(device))
+    .then(
+      (outcome) => outcome ?? 'done',
+      () => 'failed'
+    );
+  return queue;
+}
