@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useDraft, useDraftStore } from '../../hooks/useDraft';
+import { useToday } from '../../hooks/useToday';
+import { briefDayText } from '../../lib/dates';
+import { dayTaken, setDay } from '../../lib/draft';
+import { corner, size } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { MonthGrid } from './MonthGrid';
+
+export function DateButton(): ReactNode {
+  const store = useDraftStore();
+  const today = useToday();
+  const day = useDraft((draft) => dayTaken(draft, today));
+  const [isPicking, setIsPicking] = useState(false);
+  const close = (): void => setIsPicking(false);
+  const title = day === today ? 'Today' : briefDayText(day, today);
+  return (
+    <>
+      <Button
+        testID='date'
+        look='secondary'
+        icon='calendar'
+        title={title}
+        aria-label={`Date taken: ${title}`}
+        style={styles.button}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsPicking(true);
+        }}
+      />
+      {isPicking && (
+        <Dialog name='Date taken' onDismiss={close}>
+          <MonthGrid
+            chosen={day}
+            today={today}
+            onChoose={(picked) => {
+              store.setState((draft) => setDay(draft, picked));
+              close();
+            }}
+          />
+          <Button title='Cancel' look='plain' onPress={close} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: size.touch, borderRadius: corner.sm }
+});

@@ -1,0 +1,88 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Section } from '../../data/types';
+import { useDraft, useDraftStore } from '../../hooks/useDraft';
+import type { FieldOrder } from '../../hooks/useFieldOrder';
+import { setValue, stepValue, valueOf } from '../../lib/draft';
+import { spokenValue } from '../../lib/wording';
+import { size, space } from '../../theme/tokens';
+import { Slider } from '../ui/Slider';
+import { Stepper } from '../ui/Stepper';
+import { Text } from '../ui/Text';
+import { SectionName } from './SectionName';
+import { ValueField } from './ValueField';
+
+type Props = { section: Section; place: number; order: FieldOrder; isNarrow: boolean };
+
+function SectionSlider({ section }: Pick<Props, 'section'>): ReactNode {
+  const store = useDraftStore();
+  const value = useDraft((draft) => valueOf(draft, section));
+  return (
+    <Slider
+      testID={`slider-${section.id}`}
+      name={section.name}
+      value={value}
+      max={section.maxRaw}
+      spokenValue={spokenValue(section, value)}
+      onChange={(next) => store.setState((draft) => setValue(draft, section, next))}
+    />
+  );
+}
+
+/** Draws once. Its slider, number, badge and note each follow the draft by themselves. */
+export const SectionRow = memo(function SectionRow({
+  section,
+  place,
+  order,
+  isNarrow
+}: Props): ReactNode {
+  const store = useDraftStore();
+  const stepBy = (step: number) => (): void =>
+    store.setState((draft) => stepValue(draft, section, step));
+  const number = (
+    <View style={[styles.number, !isNarrow && styles.overhanging]}>
+      <ValueField section={section} place={place} order={order} />
+      <Text aria-hidden variant='small' tone='inkMuted' tabular style={styles.maximum}>
+        / {section.maxRaw}
+      </Text>
+    </View>
+  );
+  return (
+    <View style={isNarrow && styles.spaced}>
+      <View style={[styles.caption, isNarrow && styles.stacked]}>
+        <SectionName section={section} />
+        {number}
+      </View>
+      <View style={[styles.controls, isNarrow && styles.snug]}>
+        <Stepper
+          icon='minus'
+          testID={`decrease-${section.id}`}
+          name={`Decrease ${section.name}`}
+          onStep={stepBy(-1)}
+        />
+        <SectionSlider section={section} />
+        <Stepper
+          icon='plus'
+          testID={`increase-${section.id}`}
+          name={`Increase ${section.name}`}
+          onStep={stepBy(1)}
+        />
+      </View>
+    </View>
+  );
+});
+
+const CAPTION_HEIGHT = 32;
+
+const styles = StyleSheet.create({
+  spaced: { marginTop: space.md },
+  caption: { minHeight: CAPTION_HEIGHT, flexDirection: 'row', alignItems: 'center', zIndex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.sm },
+  number: { flexDirection: 'row', alignItems: 'center' },
+  // The field is a full touch target in a shorter line: it reaches into the sliders' margins.
+  overhanging: { marginVertical: (CAPTION_HEIGHT - size.touch) / 2, pointerEvents: 'box-none' },
+  // As wide as the stepper below, which the field must not cover.
+  maximum: { minWidth: size.touch, pointerEvents: 'none' },
+  controls: { flexDirection: 'row', gap: space.md },
+  snug: { gap: 0 }
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { loadAllData } from '../../store/allData';
+import { dismissSetAside, useSavedTests } from '../../store/savedTests';
+import { Notice } from '../ui/Notice';
+
+export function StorageNotices(): ReactNode {
+  const hasReadFailed = useSavedTests((state) => state.hasReadFailed);
+  const hasSetAside = useSavedTests((state) => state.hasSetAside);
+  return (
+    <>
+      {hasReadFailed && (
+        <Notice
+          text='Your saved tests could not be loaded. Nothing has been deleted.'
+          action='Retry'
+          onAction={() => void loadAllData()}
+        />
+      )}
+      {hasSetAside && (
+        <Notice
+          text='Your saved tests were damaged and could not be read. A copy has been kept on this device, and new tests save as usual.'
+          action='OK'
+          onAction={dismissSetAside}
+        />
+      )}
+    </>
+  );
+}

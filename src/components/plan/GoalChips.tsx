@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GOALS } from '../../lib/plan';
+import { changeExamPref, useGoal } from '../../store/preferences';
+import { reportFailure } from '../../store/toast';
+import { space } from '../../theme/tokens';
+import { Choices } from '../ui/Choices';
+import { Text } from '../ui/Text';
+
+type Props = {
+  examId: string;
+  /** A hidden screen gives up the test IDs, which name the chips on show. */
+  isHidden?: boolean;
+  onChoose?: () => void;
+};
+
+export function GoalChips({ examId, isHidden, onChoose }: Props): ReactNode {
+  const choices = GOALS.map((goal) => ({
+    value: goal,
+    title: `${goal}`,
+    name: `Goal ${goal}`,
+    testID: isHidden ? undefined : `goal-${goal}`
+  }));
+  return (
+    <View style={styles.goal}>
+      <Text aria-hidden variant='small' tone='inkMuted'>
+        Goal
+      </Text>
+      <Choices
+        name='Goal score'
+        choices={choices}
+        chosen={useGoal(examId)}
+        onChoose={(goal) => {
+          onChoose?.();
+          void changeExamPref(examId, { goal }).then(reportFailure);
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  goal: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm }
+});

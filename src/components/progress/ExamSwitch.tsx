@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { examWithId } from '../../data/catalog';
+import type { ExamFormat } from '../../data/types';
+import type { ExamHistory } from '../../lib/history';
+import { countText } from '../../lib/wording';
+import { space } from '../../theme/tokens';
+import { FIELD_ICONS } from '../exams/fieldIcons';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Heading } from '../ui/Heading';
+import { ListRow } from '../ui/ListRow';
+
+type Props = {
+  exam: ExamFormat;
+  histories: readonly ExamHistory[];
+  onSwitch: (examId: string) => void;
+};
+
+/** Names the exam on show, and opens a list of the tested ones if there are others. */
+export function ExamSwitch({ exam, histories, onSwitch }: Props): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const close = (): void => setIsOpen(false);
+  const hasOthers = histories.some(({ examId }) => examId !== exam.id);
+  return (
+    <>
+      <ListRow
+        testID='switch-exam'
+        icon={FIELD_ICONS[exam.group]}
+        title={exam.name}
+        detail={hasOthers ? 'Switch exam' : undefined}
+        onPress={hasOthers ? () => setIsOpen(true) : undefined}
+      />
+      {isOpen && (
+        <Dialog name='Switch exam' onDismiss={close}>
+          <View style={styles.list}>
+            <Heading of='screen'>Switch exam</Heading>
+            {histories.map(({ examId, tests }) => (
+              <ListRow
+                key={examId}
+                testID={`switch-${examId}`}
+                title={examWithId(examId).name}
+                detail={countText(tests.length, 'test')}
+                onPress={() => {
+                  close();
+                  onSwitch(examId);
+                }}
+              />
+            ))}
+            <Button title='Cancel' look='plain' onPress={close} />
+          </View>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm, padding: space.lg }
+});

@@ -1,0 +1,51 @@
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { PracticeTest } from '../../data/types';
+import { dayText } from '../../lib/dates';
+import { percentText, scoreText } from '../../lib/wording';
+import { space } from '../../theme/tokens';
+import { ListRow } from '../ui/ListRow';
+
+type Props = {
+  /** Oldest first. */
+  tests: readonly PracticeTest[];
+  header: ReactElement;
+  onOpen: (id: string) => void;
+};
+
+const TestRow = memo(function TestRow({
+  test,
+  onOpen
+}: Pick<Props, 'onOpen'> & { test: PracticeTest }): ReactNode {
+  return (
+    <View style={styles.row}>
+      <ListRow
+        testID='test-row'
+        title={dayText(test.takenOn)}
+        detail={[percentText(test.composite), test.label].filter(Boolean).join(' · ')}
+        pill={scoreText(test)}
+        onPress={() => onOpen(test.id)}
+      />
+    </View>
+  );
+});
+
+export function TestList({ tests, header, onOpen }: Props): ReactNode {
+  const newestFirst = useMemo(() => [...tests].reverse(), [tests]);
+  return (
+    <FlatList
+      testID='test-list'
+      data={newestFirst}
+      renderItem={({ item }) => <TestRow test={item} onOpen={onOpen} />}
+      ListHeaderComponent={header}
+      initialNumToRender={6}
+      windowSize={7}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  row: { paddingTop: space.sm }
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../../theme/theming';
+import { corner, space } from '../../theme/tokens';
+import { Tappable } from '../ui/Tappable';
+
+type Props = { isCompact?: boolean; testID?: string; onPress?: () => void; children: ReactNode };
+
+export function LeadCard({ isCompact, testID, onPress, children }: Props): ReactNode {
+  const styles = useStyles();
+  const frame = { testID, children, style: [styles.card, isCompact && styles.compact] };
+  return onPress ? (
+    <Tappable {...frame} onPress={onPress} pressedStyle={styles.pressed} />
+  ) : (
+    <View {...frame} />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: corner.lg,
+    backgroundColor: palette.accent
+  },
+  compact: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: corner.md },
+  pressed: { backgroundColor: palette.accentDeep }
+}));

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import type { IconName } from '../../theme/icons';
+import { themedStyles } from '../../theme/theming';
+import { corner, size, space } from '../../theme/tokens';
+import { useReducedMotion } from '../../theme/useReducedMotion';
+import { Icon } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
+import { Text } from './Text';
+
+const TONES = {
+  primary: 'onAccent',
+  secondary: 'ink',
+  soft: 'accentInk',
+  plain: 'accentInk',
+  danger: 'danger',
+  disabled: 'inkMuted'
+} as const;
+
+type Props = Omit<TappableProps, 'children'> & {
+  title: string;
+  look?: Exclude<keyof typeof TONES, 'disabled'>;
+  icon?: IconName;
+};
+
+export function Button({ title, look = 'primary', icon, style, ...rest }: Props): ReactNode {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const shown = rest.disabled ? 'disabled' : look;
+  return (
+    <Tappable
+      {...rest}
+      style={[styles.button, styles[shown], style]}
+      pressedStyle={[
+        look === 'primary' ? styles.deepened : styles.tinted,
+        !isMotionReduced && styles.shrunk
+      ]}
+    >
+      {icon && <Icon name={icon} color={TONES[shown]} />}
+      <Text variant='strong' tone={TONES[shown]} style={styles.caption}>
+        {title}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: corner.md
+  },
+  primary: { backgroundColor: palette.accent },
+  secondary: { borderWidth: 1, borderColor: palette.outline },
+  soft: { backgroundColor: palette.accentWash, borderWidth: 1, borderColor: palette.accent },
+  plain: { minHeight: size.touch },
+  danger: { backgroundColor: palette.dangerWash, borderWidth: 1, borderColor: palette.danger },
+  disabled: { backgroundColor: palette.hairline },
+  deepened: { backgroundColor: palette.accentDeep },
+  tinted: { backgroundColor: palette.hairline },
+  shrunk: { transform: [{ scale: 0.97 }] },
+  caption: { flexShrink: 1, textAlign: 'center' }
+}));

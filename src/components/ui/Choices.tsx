@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../../theme/theming';
+import { corner, space } from '../../theme/tokens';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export type Choice<Value> = { value: Value; title: string; name?: string; testID?: string };
+
+type Props<Value> = {
+  name: string;
+  choices: readonly Choice<Value>[];
+  chosen: Value;
+  onChoose: (value: Value) => void;
+};
+
+export function Choices<Value>({ name, choices, chosen, onChoose }: Props<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role='group' aria-label={name} style={styles.group}>
+      {choices.map((choice) => {
+        const isSelected = choice.value === chosen;
+        return (
+          <Tappable
+            key={choice.title}
+            testID={choice.testID}
+            aria-label={choice.name}
+            isSelected={isSelected}
+            onPress={() => onChoose(choice.value)}
+            style={[styles.choice, isSelected && styles.chosen]}
+          >
+            <Text variant='strong' tone={isSelected ? 'accentInk' : 'ink'}>
+              {choice.title}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    padding: 1,
+    borderWidth: 1,
+    borderColor: palette.track,
+    borderRadius: corner.md,
+    backgroundColor: palette.page
+  },
+  choice: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: corner.md - 2
+  },
+  chosen: { borderColor: palette.accentInk, backgroundColor: palette.accentWash }
+}));

@@ -1,0 +1,52 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../../theme/theming';
+import { corner, size, space } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+
+const HOLD_MS = 400;
+const REPEAT_MS = 90;
+
+type Props = { icon: 'minus' | 'plus'; name: string; testID: string; onStep: () => void };
+
+/** Steps once on a tap, and again and again while held. A touch that scrolls does neither. */
+export function Stepper({ icon, name, testID, onStep }: Props): ReactNode {
+  const styles = useStyles();
+  const repeater = useRef<ReturnType<typeof setInterval>>(undefined);
+  useEffect(() => () => clearInterval(repeater.current), []);
+
+  const stopRepeating = (): void => clearInterval(repeater.current);
+  const startRepeating = (): void => {
+    stopRepeating();
+    onStep();
+    repeater.current = setInterval(onStep, REPEAT_MS);
+  };
+
+  return (
+    <Tappable
+      testID={testID}
+      aria-label={name}
+      delayLongPress={HOLD_MS}
+      onPress={onStep}
+      onLongPress={startRepeating}
+      onPressOut={stopRepeating}
+      style={styles.target}
+    >
+      <View style={styles.key}>
+        <Icon name={icon} color='accentInk' />
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  target: { borderRadius: corner.sm, userSelect: 'none' },
+  key: {
+    height: size.touch - space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.sm,
+    backgroundColor: palette.well
+  }
+}));

@@ -1,0 +1,17 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+import type { Draft } from '../lib/draft';
+import type { DraftStore } from '../store/drafts';
+
+export const DraftContext = createContext<DraftStore | null>(null);
+
+export function useDraftStore(): DraftStore {
+  const store = useContext(DraftContext);
+  if (!store) throw new Error('A draft is only available inside the Calculator');
+  return store;
+}
+
+/** Redraws only when the selected value changes, so select a primitive where one will do. */
+export function useDraft<Selected>(select: (draft: Draft) => Selected): Selected {
+  return useStore(useDraftStore(), select);
+}

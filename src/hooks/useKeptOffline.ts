@@ -1,0 +1,2 @@
+/** An installed app already has its code and keeps its storage. */
+export function useKeptOffline(): void {}

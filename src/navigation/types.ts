@@ -1,0 +1,23 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+
+export type RouteParams = {
+  Home: undefined;
+  Exams: undefined;
+  Progress: { examId?: string } | undefined;
+  Settings: undefined;
+  /** With `edit`, the id of a saved test, Save updates that test. */
+  Calculator: { examId: string; edit?: string };
+  TestDetail: { id: string };
+  NotFound: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = BottomTabScreenProps<RouteParams, Name>;
+
+declare global {
+  // React Navigation types its hooks from this namespace.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type, @typescript-eslint/consistent-type-definitions
+    interface RootParamList extends RouteParams {}
+  }
+}

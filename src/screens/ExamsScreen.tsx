@@ -1,0 +1,73 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ExamRow } from '../components/exams/ExamRow';
+import { Announced } from '../components/ui/Announced';
+import { Field } from '../components/ui/Field';
+import { Heading } from '../components/ui/Heading';
+import { Screen, ScreenBody } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import { EXAMS } from '../data/catalog';
+import type { ExamFormat } from '../data/types';
+import { searchExams, shelveExams } from '../lib/search';
+import { countText } from '../lib/wording';
+import type { ScreenProps } from '../navigation/types';
+import { usePreferences } from '../store/preferences';
+import { space } from '../theme/tokens';
+
+export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
+  const [query, setQuery] = useState('');
+  const examPrefs = usePreferences((state) => state.examPrefs);
+  const pick = useCallback(
+    ({ id }: ExamFormat) => navigation.navigate('Calculator', { examId: id }),
+    [navigation]
+  );
+
+  const matches = searchExams(EXAMS, query);
+  const found = matches?.length
+    ? `${countText(matches.length, 'exam')} found`
+    : 'No exam matches that. Try part of its name, like “bio”.';
+  const rowFor = (exam: ExamFormat): ReactNode => (
+    <ExamRow key={exam.id} exam={exam} onPick={pick} />
+  );
+  return (
+    <Screen title='Exams'>
+      <View style={styles.search}>
+        <Field
+          testID='exam-search'
+          aria-label='Search exams'
+          placeholder='Search by name or nickname'
+          inputMode='search'
+          enterKeyHint='go'
+          autoCapitalize='none'
+          clearButtonMode='while-editing'
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={() => matches?.[0] && pick(matches[0])}
+        />
+        <Announced words={matches ? found : ''}>
+          {matches && (
+            <Text variant='small' tone='inkMuted' style={styles.found}>
+              {found}
+            </Text>
+          )}
+        </Announced>
+      </View>
+      <ScreenBody>
+        {/* One flat list, so that a search reorders rows and redraws none. */}
+        {matches?.map(rowFor) ??
+          shelveExams(EXAMS, examPrefs).flatMap(({ title, exams }) => [
+            <View key={title} style={styles.shelf}>
+              <Heading of='group'>{title}</Heading>
+            </View>,
+            ...exams.map(rowFor)
+          ])}
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  found: { marginTop: space.sm },
+  shelf: { marginTop: space.sm }
+});

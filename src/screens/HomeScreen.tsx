@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { StorageNotices } from '../components/home/StorageNotices';
+import { StreakRow } from '../components/home/StreakRow';
+import { UsedExams } from '../components/home/UsedExams';
+import { SavedScoreCard } from '../components/score/SavedScoreCard';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen, ScreenBody } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import { examWithId } from '../data/catalog';
+import { useToday } from '../hooks/useToday';
+import { DISCLAIMER, TRADEMARK_NOTICE } from '../lib/wording';
+import type { ScreenProps } from '../navigation/types';
+import { useSavedTests } from '../store/savedTests';
+import { space } from '../theme/tokens';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+  const tests = useSavedTests((state) => state.tests);
+  const today = useToday();
+  const latest = tests.at(-1);
+  const pickExam = (): void => navigation.navigate('Exams');
+  return (
+    <Screen title='Your scores'>
+      <ScreenBody>
+        <StorageNotices />
+        {latest ? (
+          <>
+            <SavedScoreCard
+              testID='latest-test'
+              test={latest}
+              caption={['Latest', examWithId(latest.examId).name, latest.label]
+                .filter(Boolean)
+                .join(' · ')}
+              onPress={() => navigation.navigate('TestDetail', { id: latest.id })}
+            />
+            <StreakRow tests={tests} today={today} />
+            <UsedExams
+              tests={tests}
+              today={today}
+              onOpen={(examId) => navigation.navigate('Progress', { examId })}
+            />
+            <Button title='New practice test' onPress={pickExam} />
+          </>
+        ) : (
+          <EmptyState
+            icon='trend'
+            title='No practice tests yet'
+            detail='Slide in a practice result for any of 23 AP® exams. See your likely score, and what would raise it.'
+            action='Pick an exam'
+            onAction={pickExam}
+          />
+        )}
+        <Text variant='caption' tone='inkMuted' style={styles.smallPrint}>
+          {DISCLAIMER}
+        </Text>
+        <Text variant='caption' tone='inkMuted' style={styles.smallPrint}>
+          {TRADEMARK_NOTICE}
+        </Text>
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  smallPrint: { textAlign: 'center', paddingHorizontal: space.sm }
+});
