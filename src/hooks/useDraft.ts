@@ -5,13 +5,24 @@ import type { DraftStore } from '../store/drafts';
 
 export const DraftContext = createContext<DraftStore | null>(null);
 
+export type Selector<Selected> = (draft: Draft) => Selected;
+
 export function useDraftStore(): DraftStore {
   const store = useContext(DraftContext);
   if (!store) throw new Error('A draft is only available inside the Calculator');
   return store;
 }
 
-/** Redraws only when the selected value changes, so select a primitive where one will do. */
-export function useDraft<Selected>(select: (draft: Draft) => Selected): Selected {
+/** Redraws when the selected value changes. For what changes now and then. */
+export function useDraft<Selected>(select: Selector<Selected>): Selected {
   return useStore(useDraftStore(), select);
+}
+
+/** Never redraws. For what changes on every step: hand the result to a live part. */
+export function useLive<Selected>(select: Selector<Selected>): {
+  get: () => Selected;
+  subscribe: (onChange: () => void) => () => void;
+} {
+  const { getState, subscribe } = useDraftStore();
+  return { get: () => select(getState()), subscribe };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { inEveryZone } from '../../testing/zones';
 import { briefDayText, dayOf, dayText, isDay, monthGrid, msUntilTomorrow, shiftDay } from './dates';
 

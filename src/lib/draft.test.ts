@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { savedTest } from '../../testing/papers';
 import { examWithId } from '../data/catalog';
 import {

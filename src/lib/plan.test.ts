@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { anyGoal, anyRaw } from '../../testing/arbitraries';
 import { PLAN_CASES } from '../../testing/cases';
 import { rawFrom } from '../../testing/papers';

@@ -90,6 +90,6 @@ export function planFor(exam: ExamFormat, raw: RawScores, goal: Goal): Plan {
 }
 
 /** What the plan asks of this section by name; 0 if nothing. */
-export function gainOn({ lines }: Plan, section: Section): number {
+export function gainOn(lines: readonly PlanLine[], section: Section): number {
   return lines.find((line) => line.kind === 'section' && line.section === section)?.gain ?? 0;
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { anyRaw } from '../../testing/arbitraries';
 import { PUBLISHED_CASES, SCORE_CASES } from '../../testing/cases';
 import { rawFrom } from '../../testing/papers';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { STREAK_CASES } from '../../testing/cases';
 import { inEveryZone } from '../../testing/zones';
 import { shiftDay } from './dates';

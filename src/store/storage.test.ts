@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import storage from '../../testing/memoryStorage';
 import { savedTest } from '../../testing/papers';
 import { install, restart } from '../../testing/restart';

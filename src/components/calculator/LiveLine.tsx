@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type TextStyle } from 'react-native';
+import { useWindowDimensions, type TextStyle } from 'react-native';
 import type { Prediction } from '../../data/types';
-import { usePrediction } from '../../hooks/useForecast';
+import { useLive } from '../../hooks/useDraft';
+import { predictionOf } from '../../lib/forecast';
 import { typeScale } from '../../theme/tokens';
+import { Island } from '../ui/Island';
+import { LiveWords } from '../ui/live/LiveWords';
 import { Text } from '../ui/Text';
 
 const LINE_HEIGHTS = {
@@ -13,30 +16,26 @@ const LINE_HEIGHTS = {
 
 type Props = {
   words: (prediction: Prediction) => string;
-  variant: keyof typeof LINE_HEIGHTS;
+  variant?: keyof typeof LINE_HEIGHTS;
   testID?: string;
   style?: TextStyle;
 };
 
-// Only this redraws on a step. The styled text around it does not.
-function LiveWords({ words }: Pick<Props, 'words'>): ReactNode {
-  return usePrediction(words);
+/** Words on the score card that follow the draft. */
+export function LiveText({ words, variant = 'small', ...rest }: Props): ReactNode {
+  return (
+    <Text {...rest} variant={variant} tone='onAccent' tabular={variant !== 'small'}>
+      <LiveWords words={useLive((draft) => words(predictionOf(draft)))} />
+    </Text>
+  );
 }
 
-/** A line of the score card that follows the draft, and keeps its space while it is empty. */
-export function LiveLine({ words, variant, testID, style }: Props): ReactNode {
+/** One line of them, which keeps its space while it is empty. */
+export function LiveLine(props: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={{ minHeight: Math.ceil(LINE_HEIGHTS[variant] * fontScale) }}>
-      <Text
-        testID={testID}
-        variant={variant}
-        tone='onAccent'
-        tabular={variant !== 'small'}
-        style={style}
-      >
-        <LiveWords words={words} />
-      </Text>
-    </View>
+    <Island style={{ height: Math.ceil(LINE_HEIGHTS[props.variant ?? 'small'] * fontScale) }}>
+      <LiveText {...props} />
+    </Island>
   );
 }

@@ -1,24 +1,25 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ExamFormat, Score } from '../../data/types';
-import { usePrediction } from '../../hooks/useForecast';
+import { useDraft, useLive } from '../../hooks/useDraft';
 import type { Room } from '../../hooks/useRoom';
+import { predictionOf } from '../../lib/forecast';
 import { closeCallText, nextScoreText, percentText, scoreText } from '../../lib/wording';
 import { LeadCard } from '../score/LeadCard';
 import { ScoreHeadline } from '../score/ScoreHeadline';
 import { ScoreNumerals } from '../score/ScoreNumerals';
-import { ScaleMarker, ScoreScale } from '../score/ScoreScale';
+import { ScoreScale } from '../score/ScoreScale';
 import { Announced } from '../ui/Announced';
 import { SteadyBox } from '../ui/SteadyBox';
 import { Text } from '../ui/Text';
-import { LiveLine } from './LiveLine';
+import { LiveLine, LiveText } from './LiveLine';
 
 type Props = { exam: ExamFormat };
 
 function useScores(): { scoreLow: Score; scoreHigh: Score } {
   return {
-    scoreLow: usePrediction(({ scoreLow }) => scoreLow),
-    scoreHigh: usePrediction(({ scoreHigh }) => scoreHigh)
+    scoreLow: useDraft((draft) => predictionOf(draft).scoreLow),
+    scoreHigh: useDraft((draft) => predictionOf(draft).scoreHigh)
   };
 }
 
@@ -31,51 +32,30 @@ function LiveNumerals({ isCompact }: { isCompact: boolean }): ReactNode {
   );
 }
 
-function LiveMarker(): ReactNode {
-  return <ScaleMarker composite={usePrediction(({ composite }) => composite)} />;
-}
-
 function LiveScale({ exam }: Props): ReactNode {
-  return <ScoreScale exam={exam} {...useScores()} marker={<LiveMarker />} />;
-}
-
-function CloseCall({ exam, isAside }: Props & { isAside?: boolean }): ReactNode {
-  return (
-    <LiveLine
-      variant='small'
-      words={(prediction) => closeCallText(exam, prediction)}
-      style={isAside ? styles.right : undefined}
-    />
-  );
-}
-
-function NextScore({ exam }: Props): ReactNode {
-  return (
-    <LiveLine
-      testID='next-score'
-      variant='small'
-      words={({ composite }) => nextScoreText(exam, composite)}
-    />
-  );
+  const composite = useLive((draft) => predictionOf(draft).composite);
+  return <ScoreScale exam={exam} {...useScores()} composite={composite} />;
 }
 
 export function LiveScoreCard({ exam, room }: Props & { room: Room }): ReactNode {
-  const { isCompact, isMinimal } = room;
+  const { isCompact, isMinimal, isNarrow } = room;
   return (
     <LeadCard isCompact={isCompact}>
       <ScoreHeadline score={<LiveNumerals isCompact={isCompact} />}>
         <LiveLine
           testID='composite'
-          variant={room.isNarrow ? 'small' : isCompact ? 'strong' : 'figure'}
+          variant={isNarrow ? 'small' : isCompact ? 'strong' : 'figure'}
           words={({ composite }) => percentText(composite)}
           style={styles.right}
         />
-        {!isMinimal && <CloseCall exam={exam} isAside />}
+        {!isMinimal && (
+          <LiveLine words={(prediction) => closeCallText(exam, prediction)} style={styles.right} />
+        )}
       </ScoreHeadline>
       {!isMinimal && (
         <>
           <LiveScale exam={exam} />
-          <NextScore exam={exam} />
+          <LiveLine testID='next-score' words={({ composite }) => nextScoreText(exam, composite)} />
         </>
       )}
     </LeadCard>
@@ -85,13 +65,13 @@ export function LiveScoreCard({ exam, room }: Props & { room: Room }): ReactNode
 /** What a minimal score card has no room for. It scrolls with the rows. */
 export function LiveOutlookCard({ exam }: Props): ReactNode {
   const closeCall = closeCallText(exam, { composite: exam.cutoffs.s4, scoreLow: 3, scoreHigh: 4 });
-  const longest = `${closeCall}\n${nextScoreText(exam, 0.2)}`;
+  const longest = `${nextScoreText(exam, 0.2)}\n${closeCall}`;
   return (
     <LeadCard isCompact>
       <LiveScale exam={exam} />
       <SteadyBox tallest={<Text variant='small'>{longest}</Text>}>
-        <NextScore exam={exam} />
-        <CloseCall exam={exam} />
+        <LiveText testID='next-score' words={({ composite }) => nextScoreText(exam, composite)} />
+        <LiveText words={(prediction) => closeCallText(exam, prediction)} />
       </SteadyBox>
     </LeadCard>
   );

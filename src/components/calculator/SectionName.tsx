@@ -1,20 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Section } from '../../data/types';
 import { useDraft } from '../../hooks/useDraft';
-import { usePlan } from '../../hooks/useForecast';
-import { gainOn } from '../../lib/plan';
-import { size, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { Announced } from '../ui/Announced';
-import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
+import { GainBadge } from './GainBadge';
 
 type Props = { section: Section };
-
-function GainBadge({ section }: Props): ReactNode {
-  const gain = usePlan((plan) => (plan ? gainOn(plan, section) : 0));
-  return gain > 0 && <Pill small>{`+${gain}`}</Pill>;
-}
 
 function SlipNote({ section }: Props): ReactNode {
   const slip = useDraft(({ typed }) => typed[section.id]?.slip);
@@ -40,20 +33,13 @@ function SlipNote({ section }: Props): ReactNode {
 
 /** The name, with what the plan asks of the section beside it and any typing slip under it. */
 export function SectionName({ section }: Props): ReactNode {
-  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.words}>
       <View style={styles.line}>
         <Text variant='strong' style={styles.name}>
           {section.name}
         </Text>
-        {/* Always there, so that a badge cannot wrap the name. The plan says the same in words. */}
-        <View
-          aria-hidden
-          style={[styles.badgeSlot, { width: (size.touch - space.xs) * fontScale }]}
-        >
-          <GainBadge section={section} />
-        </View>
+        <GainBadge section={section} />
       </View>
       <SlipNote section={section} />
     </View>
@@ -64,7 +50,6 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   name: { flexShrink: 1 },
-  badgeSlot: { alignItems: 'flex-start' },
   // Hangs into the steppers' margin, so that the row is as tall with it as without.
   slip: { marginBottom: -space.sm + space.xs / 2 }
 });

@@ -1,33 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Section } from '../../data/types';
-import { useDraft, useDraftStore } from '../../hooks/useDraft';
+import { useDraftStore, useLive } from '../../hooks/useDraft';
 import type { FieldOrder } from '../../hooks/useFieldOrder';
 import { setValue, stepValue, valueOf } from '../../lib/draft';
 import { spokenValue } from '../../lib/wording';
 import { size, space } from '../../theme/tokens';
-import { Slider } from '../ui/Slider';
+import { Island } from '../ui/Island';
+import { Slider } from '../ui/live/Slider';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { SectionName } from './SectionName';
 import { ValueField } from './ValueField';
 
 type Props = { section: Section; place: number; order: FieldOrder; isNarrow: boolean };
-
-function SectionSlider({ section }: Pick<Props, 'section'>): ReactNode {
-  const store = useDraftStore();
-  const value = useDraft((draft) => valueOf(draft, section));
-  return (
-    <Slider
-      testID={`slider-${section.id}`}
-      name={section.name}
-      value={value}
-      max={section.maxRaw}
-      spokenValue={spokenValue(section, value)}
-      onChange={(next) => store.setState((draft) => setValue(draft, section, next))}
-    />
-  );
-}
 
 /** Draws once. Its slider, number, badge and note each follow the draft by themselves. */
 export const SectionRow = memo(function SectionRow({
@@ -37,6 +23,7 @@ export const SectionRow = memo(function SectionRow({
   isNarrow
 }: Props): ReactNode {
   const store = useDraftStore();
+  const value = useLive((draft) => valueOf(draft, section));
   const stepBy = (step: number) => (): void =>
     store.setState((draft) => stepValue(draft, section, step));
   const number = (
@@ -60,7 +47,16 @@ export const SectionRow = memo(function SectionRow({
           name={`Decrease ${section.name}`}
           onStep={stepBy(-1)}
         />
-        <SectionSlider section={section} />
+        <Island style={styles.track}>
+          <Slider
+            testID={`slider-${section.id}`}
+            name={section.name}
+            value={value}
+            max={section.maxRaw}
+            inWords={(shown) => spokenValue(section, shown)}
+            onChange={(next) => store.setState((draft) => setValue(draft, section, next))}
+          />
+        </Island>
         <Stepper
           icon='plus'
           testID={`increase-${section.id}`}
@@ -84,5 +80,6 @@ const styles = StyleSheet.create({
   // As wide as the stepper below, which the field must not cover.
   maximum: { minWidth: size.touch, pointerEvents: 'none' },
   controls: { flexDirection: 'row', gap: space.md },
+  track: { flex: 1 },
   snug: { gap: 0 }
 });

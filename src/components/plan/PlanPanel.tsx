@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ExamFormat } from '../../data/types';
-import { usePlan } from '../../hooks/useForecast';
+import type { ExamFormat, Goal } from '../../data/types';
+import { useDraft, useLive } from '../../hooks/useDraft';
+import type { Draft } from '../../lib/draft';
+import { planOf } from '../../lib/forecast';
 import { MAX_PLAN_LINES, type PlanLine } from '../../lib/plan';
 import { planLineText, planStatusText, planTargetText, wordiestPlan } from '../../lib/wording';
+import { useGoal } from '../../store/preferences';
 import { corner, space } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
+import { LiveWords } from '../ui/live/LiveWords';
 import { SteadyBox } from '../ui/SteadyBox';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
@@ -13,52 +17,30 @@ import { PlanRow } from './PlanRow';
 
 type Props = { exam: ExamFormat; isOpen: boolean; onToggle: () => void };
 
-function LiveWords({
-  place,
-  words
-}: {
-  place: number;
-  words: (line: PlanLine) => string;
-}): ReactNode {
-  return usePlan((plan) => {
-    const line = plan?.lines[place];
-    return line ? words(line) : '';
-  });
-}
-
-function LiveRow({ place }: { place: number }): ReactNode {
-  const exists = usePlan((plan) => plan?.lines[place] !== undefined);
+function LiveRow({ place, goal }: { place: number; goal: Goal }): ReactNode {
+  const wordsFrom =
+    (say: (line: PlanLine) => string) =>
+    (draft: Draft): string => {
+      const line = planOf(draft, goal)?.lines[place];
+      return line ? say(line) : '';
+    };
+  const exists = useDraft((draft) => planOf(draft, goal)?.lines[place] !== undefined);
+  const advice = <LiveWords words={useLive(wordsFrom(planLineText))} />;
+  const target = <LiveWords words={useLive(wordsFrom(planTargetText))} />;
   return (
-    exists && (
-      <PlanRow
-        testID='plan-line'
-        isFirst={place === 0}
-        advice={<LiveWords place={place} words={planLineText} />}
-        target={<LiveWords place={place} words={planTargetText} />}
-      />
-    )
+    exists && <PlanRow testID='plan-line' isFirst={place === 0} advice={advice} target={target} />
   );
 }
 
-function LiveHeading(): ReactNode {
-  return usePlan((plan) => (plan?.status === 'needsWork' ? 'Work on this next' : 'Your plan'));
-}
-
-function LiveStatus(): ReactNode {
-  const text = usePlan((plan, goal) => {
-    const status = plan?.status ?? 'untouched';
-    return status === 'needsWork' ? '' : planStatusText(status, goal);
-  });
-  return text ? <PlanRow isFirst advice={text} target='' /> : null;
-}
-
 export function PlanPanel({ exam, isOpen, onToggle }: Props): ReactNode {
+  const goal = useGoal(exam.id);
+  const status = useDraft((draft) => planOf(draft, goal)?.status ?? 'untouched');
   const reserved = wordiestPlan(exam).slice(0, isOpen ? MAX_PLAN_LINES : 1);
   return (
     <Tappable testID='plan' aria-expanded={isOpen} onPress={onToggle} style={styles.panel}>
       <View style={styles.heading}>
         <Text variant='eyebrow' tone='accentInk' style={styles.words}>
-          <LiveHeading />
+          {status === 'needsWork' ? 'Work on this next' : 'Your plan'}
         </Text>
         <Icon name={isOpen ? 'down' : 'up'} />
       </View>
@@ -73,9 +55,11 @@ export function PlanPanel({ exam, isOpen, onToggle }: Props): ReactNode {
           />
         ))}
       >
-        <LiveStatus />
+        {status !== 'needsWork' && (
+          <PlanRow isFirst advice={planStatusText(status, goal)} target='' />
+        )}
         {reserved.map((_, place) => (
-          <LiveRow key={place} place={place} />
+          <LiveRow key={place} place={place} goal={goal} />
         ))}
       </SteadyBox>
     </Tappable>

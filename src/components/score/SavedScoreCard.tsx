@@ -5,11 +5,12 @@ import type { PracticeTest } from '../../data/types';
 import { useRoom } from '../../hooks/useRoom';
 import { dayText } from '../../lib/dates';
 import { percentText } from '../../lib/wording';
+import { unchanging } from '../ui/live/following';
 import { Text } from '../ui/Text';
 import { LeadCard } from './LeadCard';
 import { ScoreHeadline } from './ScoreHeadline';
 import { ScoreNumerals } from './ScoreNumerals';
-import { ScaleMarker, ScoreScale } from './ScoreScale';
+import { ScoreScale } from './ScoreScale';
 
 type Props = { test: PracticeTest; caption: string; testID: string; onPress?: () => void };
 
@@ -44,7 +45,7 @@ export function SavedScoreCard({ test, caption, testID, onPress }: Props): React
       <ScoreScale
         exam={examWithId(test.examId)}
         {...scores}
-        marker={<ScaleMarker composite={test.composite} />}
+        composite={unchanging(test.composite)}
       />
     </LeadCard>
   );

@@ -6,6 +6,9 @@ import { scoreBands } from '../../lib/score';
 import { typeface } from '../../theme/fonts';
 import { usePalette } from '../../theme/theming';
 import { space, typeScale } from '../../theme/tokens';
+import { Island } from '../ui/Island';
+import { Glider } from '../ui/live/Glider';
+import type { Live } from '../ui/live/types';
 
 const BAND_HEIGHT = 22;
 const BAND_CORNER = 6;
@@ -13,10 +16,10 @@ const BAND_CORNER = 6;
 const BAND_GAP = 0.6;
 const MARKER = { width: 12, height: 8 };
 
-type Props = { exam: ExamFormat; scoreLow: Score; scoreHigh: Score; marker: ReactNode };
+type Props = { exam: ExamFormat; scoreLow: Score; scoreHigh: Score; composite: Live<number> };
 
 /** Bands as wide as their share of the composite. The words around it say all that it shows. */
-export function ScoreScale({ exam, scoreLow, scoreHigh, marker }: Props): ReactNode {
+export function ScoreScale({ exam, scoreLow, scoreHigh, composite }: Props): ReactNode {
   const { onAccent, accentDeep } = usePalette();
   return (
     <View aria-hidden style={styles.scale}>
@@ -46,12 +49,16 @@ export function ScoreScale({ exam, scoreLow, scoreHigh, marker }: Props): ReactN
           );
         })}
       </Svg>
-      <View style={styles.lane}>{marker}</View>
+      <Island style={styles.lane}>
+        <Glider testID='scale-marker' percent={composite}>
+          <Marker />
+        </Glider>
+      </Island>
     </View>
   );
 }
 
-const Pointer = memo(function Pointer(): ReactNode {
+const Marker = memo(function Marker(): ReactNode {
   const { width, height } = MARKER;
   return (
     <Svg width={width} height={height}>
@@ -60,17 +67,7 @@ const Pointer = memo(function Pointer(): ReactNode {
   );
 });
 
-/** Apart from the bands, so that moving it redraws none of them. */
-export function ScaleMarker({ composite }: { composite: number }): ReactNode {
-  return (
-    <View testID='scale-marker' style={[styles.marker, { left: `${composite}%` }]}>
-      <Pointer />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   scale: { marginTop: space.xs, gap: space.xs / 4 },
-  lane: { height: MARKER.height },
-  marker: { position: 'absolute', marginLeft: -MARKER.width / 2 }
+  lane: { height: MARKER.height }
 });

@@ -3,7 +3,7 @@ import { themedStyles } from '../../theme/theming';
 import { corner, space } from '../../theme/tokens';
 import { Text } from './Text';
 
-type Props = { children: string; small?: boolean };
+type Props = { children: ReactNode; small?: boolean };
 
 export function Pill({ children, small }: Props): ReactNode {
   const styles = useStyles();

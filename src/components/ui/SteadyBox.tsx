@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Island } from './Island';
 
 type Props = {
   /** The tallest that the children can get. It is measured once and never seen. */
@@ -27,7 +28,7 @@ export function SteadyBox({ tallest, children }: Props): ReactNode {
           {tallest}
         </View>
       )}
-      <View style={StyleSheet.absoluteFill}>{children}</View>
+      <Island style={StyleSheet.absoluteFill}>{children}</Island>
     </View>
   );
 }

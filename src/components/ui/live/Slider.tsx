@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import SystemSlider from '@react-native-community/slider';
-import { usePalette } from '../../theme/theming';
-import { size } from '../../theme/tokens';
-import type { SliderProps } from './sliderProps';
+import { usePalette } from '../../../theme/theming';
+import { size } from '../../../theme/tokens';
+import { useLiveValue } from './following';
+import type { SliderProps } from './types';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function Slider({
   name,
-  value,
+  value: live,
   max,
-  spokenValue,
+  inWords,
   testID,
   onChange
 }: SliderProps): ReactNode {
+  const value = useLiveValue(live);
   const palette = usePalette();
   return (
     // Screen readers get this view, not the system control: on iOS that one never receives the
@@ -23,7 +25,7 @@ export function Slider({
       accessible
       accessibilityRole='adjustable'
       aria-label={name}
-      aria-valuetext={spokenValue}
+      aria-valuetext={inWords(value)}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
         onChange(value + (nativeEvent.actionName === 'increment' ? 1 : -1))
@@ -50,5 +52,5 @@ export function Slider({
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, height: size.touch, justifyContent: 'center' }
+  frame: { height: size.touch, justifyContent: 'center' }
 });
