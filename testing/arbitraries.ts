@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { rawFrom } from './papers';
 
 /** Any paper for the exam. Half are near zero, where plans are hardest. */

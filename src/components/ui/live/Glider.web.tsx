@@ -7,7 +7,7 @@ export function Glider({ percent, testID, children }: GliderProps): ReactNode {
   const attach = ({ style }: HTMLDivElement): (() => void) =>
     follow(percent, (value) => (style.transform = `translateX(${glideTo(value)})`));
   return (
-    <div ref={attach} data-testid={testID} style={GLIDER_STYLE}>
+    <div ref={attach} data-testid={testID} style={{ ...GLIDER_STYLE, willChange: 'transform' }}>
       {children}
     </div>
   );

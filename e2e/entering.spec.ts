@@ -1,0 +1,173 @@
+import { CLOSE_CALL, expect, test } from './support/app';
+
+async function expectRow(app, sectionId, value) {
+  await expect(app.id(`value-${sectionId}`)).toHaveValue(`${value}`);
+  await expect(app.id(`slider-${sectionId}`)).toHaveValue(`${value}`);
+  await expect(app.id(`slider-${sectionId}`)).toHaveAttribute('aria-valuenow', `${value}`);
+}
+
+test.beforeEach(({ app }) => app.open('/calculator/us-history'));
+
+test('an untouched Calculator invites a result, and Save is disabled with a hint', async ({
+  app
+}) => {
+  await expect(app.text('Enter your results to see a plan')).toBeVisible();
+  await expect(app.id('goal-4')).toHaveAttribute('aria-pressed', 'true');
+  await expect(app.id('save')).toBeDisabled();
+  await expect(app.id('save')).toHaveAccessibleDescription('Enter a result first');
+  await app.id('goal-4').tap();
+  await expect(app.id('plan-line')).toHaveCount(3);
+});
+
+test('the plan collapses to its first line, and the goal is remembered for its exam', async ({
+  app
+}) => {
+  await app.id('goal-5').tap();
+  await app.id('plan').tap();
+  await expect(app.id('plan-line')).toHaveCount(1);
+  await app.open('/calculator/us-history');
+  await expect(app.id('goal-5')).toHaveAttribute('aria-pressed', 'true');
+  await app.open('/calculator/biology');
+  await expect(app.id('goal-4')).toHaveAttribute('aria-pressed', 'true');
+});
+
+test('a tap on a track lands on the nearest value', async ({ app, page }) => {
+  for (const [sectionId, aim, value] of [
+    ['dbq', 4.4, 4],
+    ['dbq', 4.6, 5],
+    ['dbq', 0.2, 0],
+    ['mc', 34, 34],
+    ['mc', 55, 55]
+  ]) {
+    const { x, y } = await app.finger.spot(app.id(`slider-${sectionId}`), aim);
+    await page.touchscreen.tap(x, y);
+    await expectRow(app, sectionId, value);
+  }
+});
+
+test('slider, steppers and number agree, at both ends and after Reset', async ({ app }) => {
+  await app.id('decrease-saq1').tap();
+  await expectRow(app, 'saq1', 0);
+  await app.finger.slide(app.id('slider-saq1'), 2);
+  await app.id('increase-saq1').tap();
+  await app.id('increase-saq1').tap();
+  await expectRow(app, 'saq1', 3);
+  await app.id('value-saq1').fill('1');
+  await expectRow(app, 'saq1', 1);
+  await app.id('reset').tap();
+  await expectRow(app, 'saq1', 0);
+  await app.id('increase-saq1').tap();
+  await expectRow(app, 'saq1', 1);
+});
+
+test('a held stepper repeats, and stops when let go', async ({ app, page }) => {
+  await app.finger.down(await app.finger.centreOf(app.id('increase-mc')));
+  await expect(app.id('value-mc')).toHaveValue(/^[12]\d$/);
+  await app.finger.up();
+  const reached = await app.id('value-mc').inputValue();
+  await page.clock.runFor(1000);
+  await expectRow(app, 'mc', reached);
+});
+
+for (const testID of ['slider-dbq', 'slider-leq', 'increase-dbq']) {
+  test(`a scroll that starts on ${testID} changes nothing`, async ({ app }) => {
+    await app.slideIn(CLOSE_CALL);
+    const start = await app.finger.centreOf(app.id(testID));
+    await app.finger.down(start);
+    await app.finger.moveTo({ x: start.x - 25, y: start.y - 150 }, 15);
+    await app.finger.up();
+    expect(await app.id('rows').evaluate(({ scrollTop }) => scrollTop)).toBeGreaterThan(20);
+    await expect(app.id('composite')).toHaveText('57.6%');
+  });
+}
+
+test('a tap on a number selects it, and typing moves the score', async ({ app, page }) => {
+  await app.finger.slide(app.id('slider-mc'), 20);
+  await app.id('value-mc').tap();
+  await page.keyboard.type('4');
+  await expect(app.id('composite')).toHaveText('2.9%');
+  await page.keyboard.type('4');
+  await expect(app.id('composite')).toHaveText('32%');
+});
+
+for (const slip of ['3.5', '3/7', '-2', '3 4']) {
+  test(`"${slip}" stays, asks for a whole number and blocks Save until the row is set again`, async ({
+    app,
+    page
+  }) => {
+    await app.id('increase-dbq').tap();
+    const row = await app.id('slider-mc').boundingBox();
+    await app.id('value-mc').tap();
+    await page.keyboard.type(`${slip}\n`);
+    await expect(app.id('value-mc')).toHaveValue(slip);
+    await expect(app.text('Enter a whole number')).toBeVisible();
+    await expect(app.id('save')).toBeDisabled();
+    expect(await app.id('slider-mc').boundingBox()).toEqual(row);
+
+    // Even to the value that it already has.
+    const value = Number(await app.id('slider-mc').inputValue());
+    const { x, y } = await app.finger.spot(app.id('slider-mc'), value);
+    await page.touchscreen.tap(x, y);
+    await expectRow(app, 'mc', value);
+    await expect(app.id('save')).toBeEnabled();
+  });
+}
+
+test('"99" is clamped, and the row says so', async ({ app, page }) => {
+  await app.id('value-dbq').tap();
+  await page.keyboard.type('99');
+  await expectRow(app, 'dbq', 7);
+  await expect(app.text('Set to the maximum, 7')).toBeVisible();
+  await expect(app.id('save')).toBeEnabled();
+});
+
+test('an empty field counts as 0, and a paste with spaces as its number', async ({ app, page }) => {
+  await app.id('value-mc').tap();
+  await page.keyboard.insertText('  011 ');
+  await expect(app.id('composite')).toHaveText('8%');
+  await page.keyboard.press('Enter');
+  await expectRow(app, 'mc', 11);
+  await app.id('value-mc').fill('');
+  await expect(app.id('composite')).toHaveText('0%');
+  await page.keyboard.press('Enter');
+  await expectRow(app, 'mc', 0);
+});
+
+test('a label stays plain text, and says when it is full', async ({ app }) => {
+  const label = `<b>Zoë</b> ${'👩‍👩‍👧'.repeat(29)}`;
+  await app.id('increase-mc').tap();
+  await app.id('label').fill(`${label}👩‍👩‍👧`);
+  await expect(app.text('A label holds up to 40 characters')).toBeVisible();
+  await app.save();
+  await expect(app.id('toast')).toHaveText(`Saved 1 (0.7%) · ${label}`);
+});
+
+test('an unsaved draft survives leaving its exam, and a saved one starts fresh', async ({
+  app
+}) => {
+  const reopen = async () => {
+    await app.goHome();
+    await app.tab('Exams').tap();
+    await app.id('exam-us-history').tap();
+  };
+  await app.id('increase-dbq').tap();
+  await reopen();
+  await expectRow(app, 'dbq', 1);
+  await app.save();
+  await reopen();
+  await expectRow(app, 'dbq', 0);
+});
+
+test('the workings give each share, the cutoffs and their ranges', async ({ app }) => {
+  await expect(app.text(/^could be/)).toHaveCount(0);
+  await app.button('How this is worked out').tap();
+  for (const fact of [
+    'Multiple choice40%',
+    'Short answer 16.7%',
+    'DBQ25%',
+    '4 from 58%could be 58% to 65%'
+  ]) {
+    await expect(app.id('rows')).toContainText(fact);
+  }
+  await expect(app.text(/^could be/)).toHaveCount(4);
+});

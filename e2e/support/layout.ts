@@ -1,0 +1,56 @@
+/** Runs in the page. Lists words that are cut off or overlap, and targets under 44 points. */
+function findFaults() {
+  const faults = [];
+  const root = document.querySelector('[role=dialog]') ?? document.body;
+  const isShown = (element) => element.checkVisibility({ opacityProperty: true });
+  const scrollerOf = (element) => {
+    while (element && getComputedStyle(element).overflowY !== 'auto')
+      element = element.parentElement;
+    return element;
+  };
+
+  const boxes = [];
+  const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const { data: name, parentElement: element } = texts.currentNode;
+    if (!name.trim() || !isShown(element) || element.closest('svg')) continue;
+    const range = document.createRange();
+    range.selectNode(texts.currentNode);
+    for (const box of range.getClientRects())
+      boxes.push({ name, element, box, slack: box.height / 5 });
+  }
+  for (const element of root.querySelectorAll('button, input, [role=tab]')) {
+    if (!isShown(element)) continue;
+    const box = element.getBoundingClientRect();
+    const name = element.dataset.testid ?? element.textContent;
+    // Zoomed to 200%, half as many pixels are as many points.
+    const least = innerWidth < 320 ? 22 : 44;
+    if (Math.min(box.width, box.height) < least - 0.5) faults.push(`small: ${name}`);
+    // Sliders and numbers draw well inside their targets, which may reach into each other.
+    boxes.push({ name, element, box, slack: element.matches('input') ? 4 : 0, isControl: true });
+  }
+
+  for (const [index, a] of boxes.entries()) {
+    const isPinned = !scrollerOf(a.element);
+    const isOut =
+      a.box.left < -1 ||
+      a.box.right > innerWidth + 1 ||
+      (isPinned && a.box.bottom > innerHeight + 1);
+    if (isOut) faults.push(`cut off: ${a.name}`);
+    const control = a.isControl ? null : a.element.closest('button')?.getBoundingClientRect();
+    if (control && (a.box.right > control.right + 1 || a.box.bottom > control.bottom + 1))
+      faults.push(`spills: ${a.name}`);
+
+    for (const b of boxes.slice(index + 1)) {
+      const isRelated =
+        b.element.contains(a.element) || (a.element.id === 'save-hint' && b.name === 'save');
+      if (isRelated || scrollerOf(a.element) !== scrollerOf(b.element)) continue;
+      const across = Math.min(a.box.right, b.box.right) - Math.max(a.box.left, b.box.left);
+      const down = Math.min(a.box.bottom, b.box.bottom) - Math.max(a.box.top, b.box.top);
+      if (across > 1 && down > a.slack + b.slack + 1) faults.push(`overlap: ${a.name} / ${b.name}`);
+    }
+  }
+  return faults;
+}
+
+export const layoutFaults = (page) => page.evaluate(findFaults);
