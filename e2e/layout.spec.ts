@@ -97,3 +97,14 @@ test('on a short screen the plan starts collapsed', async ({ app, page }) => {
   await expect(app.id('plan-line')).toHaveCount(3);
   await expect.poll(() => layoutFaults(page)).toEqual([]);
 });
+
+test('clearing a slip under a two-line name does not move its slider', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 700 });
+  await app.open('/calculator/psychology');
+  await app.id('value-ebq').fill('3.5');
+  await page.clock.runFor(200);
+  const before = await app.id('slider-ebq').boundingBox();
+  await app.finger.slide(app.id('slider-ebq'), 5);
+  await expect(app.text('Enter a whole number')).toBeHidden();
+  expect(await app.id('slider-ebq').boundingBox()).toEqual(before);
+});

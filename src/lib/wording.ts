@@ -101,7 +101,7 @@ export function chartText({ tests, best, latest }: ExamHistory): string {
   return `Chart of ${countText(tests.length, 'test')}. First ${point(first)}. Best ${point(best)}. Latest ${point(latest)}.`;
 }
 
-/** Three lines at least as long as any plan for this exam has, to reserve room by. */
+/** Three lines as long as any in this exam's plans, to reserve room by. */
 export function wordiestPlan({ sections }: ExamFormat): PlanLine[] {
   const lengthOf = (line: PlanLine): number =>
     planLineText(line).length + planTargetText(line).length;

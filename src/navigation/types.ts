@@ -15,7 +15,6 @@ export type ScreenProps<Name extends keyof RouteParams> = BottomTabScreenProps<R
 
 declare global {
   // React Navigation types its hooks from this namespace.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type, @typescript-eslint/consistent-type-definitions
     interface RootParamList extends RouteParams {}

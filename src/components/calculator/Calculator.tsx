@@ -64,7 +64,7 @@ export function Calculator({ onClose }: Props): ReactNode {
           {isNarrow && <Heading of='bar'>{title}</Heading>}
           {exam.may2027 ? (
             <Text variant='caption' tone='inkMuted'>
-              The May 2027 exam differs: it has {exam.may2027}.
+              May 2027 exam differs: {exam.may2027}
             </Text>
           ) : null}
           {exam.sections.map((section, place) => (
@@ -116,11 +116,11 @@ const useStyles = themedStyles((palette) => ({
   screen: { flex: 1 },
   margins: { paddingHorizontal: space.lg },
   thinMargins: { paddingHorizontal: space.sm },
-  rows: { paddingTop: space.xs },
+  rows: { paddingTop: space.sm },
   unpinned: { gap: space.md, marginTop: space.lg },
   footer: {
     gap: space.xs,
-    paddingTop: space.sm,
+    paddingTop: space.xs,
     borderTopWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.panel

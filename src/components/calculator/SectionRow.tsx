@@ -37,7 +37,7 @@ export const SectionRow = memo(function SectionRow({
   return (
     <View style={isNarrow && styles.spaced}>
       <View style={[styles.caption, isNarrow && styles.stacked]}>
-        <SectionName section={section} />
+        <SectionName section={section} isNarrow={isNarrow} />
         {number}
       </View>
       <View style={[styles.controls, isNarrow && styles.snug]}>
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   // The field is a full touch target in a shorter line: it reaches into the sliders' margins.
   overhanging: { marginVertical: (CAPTION_HEIGHT - size.touch) / 2, pointerEvents: 'box-none' },
   // As wide as the stepper below, which the field must not cover.
-  maximum: { minWidth: size.touch, pointerEvents: 'none' },
+  maximum: { minWidth: size.touch, paddingLeft: space.xs / 2, pointerEvents: 'none' },
   controls: { flexDirection: 'row', gap: space.md },
   track: { flex: 1 },
   snug: { gap: 0 }

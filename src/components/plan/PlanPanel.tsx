@@ -15,6 +15,8 @@ import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { PlanRow } from './PlanRow';
 
+const NEXT_STEP = 'Work on this next';
+
 type Props = { exam: ExamFormat; isOpen: boolean; onToggle: () => void };
 
 function LiveRow({ place, goal }: { place: number; goal: Goal }): ReactNode {
@@ -36,25 +38,31 @@ export function PlanPanel({ exam, isOpen, onToggle }: Props): ReactNode {
   const goal = useGoal(exam.id);
   const status = useDraft((draft) => planOf(draft, goal)?.status ?? 'untouched');
   const reserved = wordiestPlan(exam).slice(0, isOpen ? MAX_PLAN_LINES : 1);
+  const heading = (words: string): ReactNode => (
+    <View style={styles.heading}>
+      <Text variant='eyebrow' tone='accentInk' style={styles.words}>
+        {words}
+      </Text>
+      <Icon name={isOpen ? 'down' : 'up'} />
+    </View>
+  );
+  const tallest = (
+    <>
+      {heading(NEXT_STEP)}
+      {reserved.map((line, place) => (
+        <PlanRow
+          key={place}
+          isFirst={place === 0}
+          advice={planLineText(line)}
+          target={planTargetText(line)}
+        />
+      ))}
+    </>
+  );
   return (
     <Tappable testID='plan' aria-expanded={isOpen} onPress={onToggle} style={styles.panel}>
-      <View style={styles.heading}>
-        <Text variant='eyebrow' tone='accentInk' style={styles.words}>
-          {status === 'needsWork' ? 'Work on this next' : 'Your plan'}
-        </Text>
-        <Icon name={isOpen ? 'down' : 'up'} />
-      </View>
-      <SteadyBox
-        key={reserved.length}
-        tallest={reserved.map((line, place) => (
-          <PlanRow
-            key={place}
-            isFirst={place === 0}
-            advice={planLineText(line)}
-            target={planTargetText(line)}
-          />
-        ))}
-      >
+      <SteadyBox key={reserved.length} tallest={tallest}>
+        {heading(status === 'needsWork' ? NEXT_STEP : 'Your plan')}
         {status !== 'needsWork' && (
           <PlanRow isFirst advice={planStatusText(status, goal)} target='' />
         )}

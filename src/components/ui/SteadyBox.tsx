@@ -1,36 +1,44 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Island } from './Island';
 
 type Props = {
-  /** The tallest that the children can get. It is measured once and never seen. */
+  /** About the tallest that the children can get. It is measured once and never seen. */
   tallest: ReactNode;
   children: ReactNode;
 };
 
-/** Keeps one height whatever its children say, so that nothing moves under a dragging finger. */
-export function SteadyBox({ tallest, children }: Props): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const conditions = `${width} ${fontScale}`;
-  const [measured, setMeasured] = useState<{ conditions: string; height: number }>();
-  const height = measured?.conditions === conditions ? measured.height : undefined;
+function MeasuredBox({ tallest, children }: Props): ReactNode {
+  const [reserved, setReserved] = useState<number>();
+  const [needed, setNeeded] = useState(0);
+  const grow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    if (layout.height > Math.max(needed, reserved ?? 0)) setNeeded(layout.height);
+  };
   return (
-    <View style={{ height }}>
-      {height === undefined && (
+    <View style={{ minHeight: Math.max(reserved ?? 0, needed) }}>
+      {reserved === undefined && (
         <View
-          key={conditions}
           aria-hidden
           style={styles.unseen}
-          onLayout={({ nativeEvent }) =>
-            setMeasured({ conditions, height: nativeEvent.layout.height })
-          }
+          onLayout={({ nativeEvent }) => setReserved(nativeEvent.layout.height)}
         >
           {tallest}
         </View>
       )}
-      <Island style={StyleSheet.absoluteFill}>{children}</Island>
+      <Island style={StyleSheet.absoluteFill}>
+        <View onLayout={grow}>{children}</View>
+      </Island>
     </View>
   );
+}
+
+/**
+ * Keeps one height whatever its children say, so that nothing moves under a dragging finger.
+ * Should they wrap worse than `tallest`, it grows to fit and stays so.
+ */
+export function SteadyBox(props: Props): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  return <MeasuredBox key={`${width} ${fontScale}`} {...props} />;
 }
 
 const styles = StyleSheet.create({
