@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { ScrollView, ScrollViewProps, TextInput, View, ViewProps } from 'react-native';
 
-/** Room kept around a focused field, so that its row shows too. */
-const MARGIN = 40;
+/** Room kept around a focused field, so that its row shows too and no toast covers it. */
+const MARGIN = 56;
 
 export type FieldOrder = {
   /** The ref for the field at this place in the order. */

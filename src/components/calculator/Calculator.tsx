@@ -120,7 +120,7 @@ const useStyles = themedStyles((palette) => ({
   unpinned: { gap: space.md, marginTop: space.lg },
   footer: {
     gap: space.xs,
-    paddingTop: space.xs,
+    paddingTop: space.sm,
     borderTopWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.panel

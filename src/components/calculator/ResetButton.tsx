@@ -39,5 +39,5 @@ export function ResetButton({ order }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: space.xs / 2, right: space.xs }
+  corner: { position: 'absolute', top: 0, right: space.xs }
 });

@@ -21,8 +21,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingLeft: space.xs,
-    paddingVertical: space.xs / 2
+    paddingLeft: space.xs
   },
   words: { flex: 1 }
 });
