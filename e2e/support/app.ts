@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { Finger } from './finger';
 
 /** A Wednesday noon in the tests' time zone. */
-export const NOW = new Date('2027-01-06T12:00:00-05:00');
+const NOW = new Date('2027-01-06T12:00:00-05:00');
 
 export const CLOSE_CALL = [34, 2, 2, 1, 4, 3];
 

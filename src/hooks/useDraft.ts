@@ -5,7 +5,7 @@ import type { DraftStore } from '../store/drafts';
 
 export const DraftContext = createContext<DraftStore | null>(null);
 
-export type Selector<Selected> = (draft: Draft) => Selected;
+type Selector<Selected> = (draft: Draft) => Selected;
 
 export function useDraftStore(): DraftStore {
   const store = useContext(DraftContext);

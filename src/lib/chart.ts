@@ -1,6 +1,6 @@
 import type { ExamFormat } from '../data/types';
 
-export type ChartPoint = { index: number; composite: number };
+type ChartPoint = { index: number; composite: number };
 
 /**
  * The points of a line that is `columns` wide. With more tests than columns, each column keeps its

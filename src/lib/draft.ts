@@ -121,7 +121,7 @@ export function reset({ exam, paper, original }: Draft): Draft {
   return { ...withPaper(newDraft(exam), { takenOn: paper.takenOn }), original };
 }
 
-export type SaveBlocker = 'notWhole' | 'allZeros';
+type SaveBlocker = 'notWhole' | 'allZeros';
 
 export function saveBlocker({ typed, paper }: Draft): SaveBlocker | undefined {
   if (Object.values(typed).some((entry) => entry?.slip === 'notWhole')) return 'notWhole';

@@ -2,7 +2,7 @@ import type { ExamFormat, Prediction, RawScores, Score } from '../data/types';
 import { TENTHS_IN_FULL_MARKS, toTenths, unitValuesOf } from './units';
 
 export const SCORES_WITH_CUTOFF = [2, 3, 4, 5] as const;
-export type ScoreWithCutoff = (typeof SCORES_WITH_CUTOFF)[number];
+type ScoreWithCutoff = (typeof SCORES_WITH_CUTOFF)[number];
 
 const CUTOFF_KEYS = { 2: 's2', 3: 's3', 4: 's4', 5: 's5' } as const;
 
@@ -49,7 +49,7 @@ export function leaningScore(exam: ExamFormat, composite: number): Score {
   return scoreAt(exam, toTenths(composite));
 }
 
-export type NextScore = { score: ScoreWithCutoff; distance: number };
+type NextScore = { score: ScoreWithCutoff; distance: number };
 
 export function nextScore(exam: ExamFormat, composite: number): NextScore | undefined {
   const leaning = leaningScore(exam, composite);
@@ -57,7 +57,7 @@ export function nextScore(exam: ExamFormat, composite: number): NextScore | unde
   return score && { score, distance: (toTenths(cutoffOf(exam, score)) - toTenths(composite)) / 10 };
 }
 
-export type ScoreBand = { score: Score; from: number; to: number };
+type ScoreBand = { score: Score; from: number; to: number };
 
 export function scoreBands({ cutoffs: { s2, s3, s4, s5 } }: ExamFormat): ScoreBand[] {
   return [

@@ -52,7 +52,7 @@ export function searchExams(exams: readonly ExamFormat[], text: string): ExamFor
     : matchesOf(exams, wordsOf(query.join(' ').replace(/^ap/, '')));
 }
 
-export type ExamShelf = { title: string; exams: ExamFormat[] };
+type ExamShelf = { title: string; exams: ExamFormat[] };
 
 /** Every exam once: the recently used ones, then the others by field. */
 export function shelveExams(exams: readonly ExamFormat[], prefs: readonly ExamPref[]): ExamShelf[] {

@@ -1,7 +1,7 @@
 import type { Day, WeekStart } from '../data/types';
 import { DAYS_IN_WEEK, shiftDay, weekOf } from './dates';
 
-export type Streak = { weeks: number; practicedThisWeek: boolean };
+type Streak = { weeks: number; practicedThisWeek: boolean };
 
 /** Consecutive weeks with a test, ending this week or last week. */
 export function streakOf(testDays: readonly Day[], today: Day, weekStart: WeekStart): Streak {

@@ -8,7 +8,7 @@ export function toTenths(percent: number): number {
   return Math.round(percent * 10);
 }
 
-export type UnitValues = {
+type UnitValues = {
   /** What a perfect paper is worth. */
   fullMarks: number;
   /** What one raw unit of each section is worth, in exam order. */

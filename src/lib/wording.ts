@@ -33,7 +33,7 @@ export function scoreText({ scoreLow, scoreHigh }: Omit<Prediction, 'composite'>
   return scoreLow === scoreHigh ? `${scoreLow}` : `${scoreLow} or ${scoreHigh}`;
 }
 
-export function resultText(prediction: Prediction): string {
+function resultText(prediction: Prediction): string {
   return `${scoreText(prediction)} (${percentText(prediction.composite)})`;
 }
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { Outcome } from './storage';
 
-export type ToastMessage = { id: number; text: string; isError: boolean };
+type ToastMessage = { id: number; text: string; isError: boolean };
 
 const NEWS_MS = 4000;
 const ERROR_MS = 8000;

@@ -15,7 +15,7 @@ export function SaveButton({ ref }: Props): ReactNode {
   const store = useDraftStore();
   const { fontScale } = useWindowDimensions();
   const blocker = useDraft(saveBlocker);
-  const isSaved = useDraft(({ phase }) => phase === 'saved') && !blocker;
+  const isStored = useDraft(({ phase }) => phase === 'saved') && !blocker;
   const hint = blocker && HINTS[blocker];
 
   // The hint lies on the button, which is as tall without it.
@@ -29,8 +29,8 @@ export function SaveButton({ ref }: Props): ReactNode {
       <Button
         ref={ref}
         testID='save'
-        title={isSaved ? 'Saved' : 'Save'}
-        look={isSaved ? 'soft' : 'primary'}
+        title={isStored ? 'Saved' : 'Save'}
+        look={isStored ? 'soft' : 'primary'}
         disabled={blocker !== undefined}
         aria-describedby={hint && 'save-hint'}
         onPress={() => void saveDraft(store)}

@@ -5,7 +5,7 @@ import { corner, space } from '../../theme/tokens';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-export type Choice<Value> = { value: Value; title: string; name?: string; testID?: string };
+type Choice<Value> = { value: Value; title: string; name?: string; testID?: string };
 
 type Props<Value> = {
   name: string;

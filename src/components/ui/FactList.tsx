@@ -4,7 +4,7 @@ import { themedStyles } from '../../theme/theming';
 import { corner, space } from '../../theme/tokens';
 import { Text } from './Text';
 
-export type Fact = { name: string; value: string };
+type Fact = { name: string; value: string };
 
 type Props = { facts: readonly Fact[] };
 

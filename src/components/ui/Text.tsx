@@ -4,8 +4,8 @@ import { typeface } from '../../theme/fonts';
 import { themedStyles } from '../../theme/theming';
 import { typeScale } from '../../theme/tokens';
 
-export type TextVariant = keyof typeof variants;
-export type Tone = keyof ReturnType<typeof useTones>;
+type TextVariant = keyof typeof variants;
+type Tone = keyof ReturnType<typeof useTones>;
 
 type Props = TextProps & {
   variant?: TextVariant;
