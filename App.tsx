@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Column } from './src/components/shell/Column';
 import { Themed } from './src/components/shell/Themed';
 import { Toast } from './src/components/shell/Toast';
+import { TapShield } from './src/components/ui/TapShield';
 import { useKeptOffline } from './src/hooks/useKeptOffline';
 import { useLoadedData } from './src/hooks/useLoadedData';
 import { Navigation } from './src/navigation/Navigation';
@@ -27,10 +28,12 @@ export function App(): ReactNode {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <Themed>
-        <Column>
-          <Navigation />
-          <Toast />
-        </Column>
+        <TapShield>
+          <Column>
+            <Navigation />
+            <Toast />
+          </Column>
+        </TapShield>
       </Themed>
     </SafeAreaProvider>
   );

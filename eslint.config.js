@@ -12,7 +12,7 @@ const LAYERS = {
   'components/ui': ['theme'],
   components: ['hooks', 'theme', 'store', 'lib', 'data'],
   screens: ['components', 'hooks', 'theme', 'store', 'lib', 'data', 'navigation/types.ts'],
-  navigation: ['screens', 'theme']
+  navigation: ['screens', 'components/ui', 'theme']
 };
 
 const SOURCE = ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}'];

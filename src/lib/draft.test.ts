@@ -60,6 +60,7 @@ test('after any inputs, the value is in range and its field agrees with it or sh
 test('a saved draft stays saved until a value really changes', () => {
   const saved = { ...filled, phase: 'saved' };
   expect(typeValue(saved, dbq, '04').phase).toBe('saved');
+  expect(setLabel(saved, ' ').phase).toBe('saved');
   expect(setValue(saved, dbq, 4).phase).toBe('saved');
   for (const changed of [
     stepValue(saved, dbq, 1),

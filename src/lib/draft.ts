@@ -23,6 +23,8 @@ export type Draft = {
   phase: 'unsaved' | 'saving' | 'saved';
   /** The saved test that Save updates, in Edit. */
   original?: PracticeTest;
+  /** In Edit, each `updatedAt` that this draft was opened on or has written. */
+  knownVersions: readonly number[];
 };
 
 function clamp({ maxRaw }: Section, value: number): number {
@@ -47,7 +49,8 @@ export function newDraft(exam: ExamFormat, original?: PracticeTest): Draft {
     isLabelClipped: false,
     isTouched: original !== undefined,
     phase: 'unsaved',
-    original
+    original,
+    knownVersions: original ? [original.updatedAt] : []
   };
 }
 
@@ -104,7 +107,13 @@ export function wasTyped(draft: Draft): boolean {
 export function setLabel(draft: Draft, text: string): Draft {
   const label = clipLabel(text);
   const labelled = label === draft.paper.label ? draft : withPaper(draft, { label });
-  return { ...labelled, isLabelClipped: label.trim() !== text.trim() };
+  // Save trims the label, so a space at either end makes no new paper.
+  const isSame = draft.phase === 'saved' && label.trim() === draft.paper.label.trim();
+  return {
+    ...labelled,
+    phase: isSame ? 'saved' : labelled.phase,
+    isLabelClipped: label.trim() !== text.trim()
+  };
 }
 
 export function setDay(draft: Draft, takenOn: Day): Draft {
@@ -117,8 +126,8 @@ export function dayTaken({ paper: { takenOn }, original }: Draft, today: Day): D
 }
 
 /** Clears the label too, so that the next student is not saved under the last one's name. */
-export function reset({ exam, paper, original }: Draft): Draft {
-  return { ...withPaper(newDraft(exam), { takenOn: paper.takenOn }), original };
+export function reset({ exam, paper, original, knownVersions }: Draft): Draft {
+  return { ...withPaper(newDraft(exam), { takenOn: paper.takenOn }), original, knownVersions };
 }
 
 type SaveBlocker = 'notWhole' | 'allZeros';

@@ -1,6 +1,7 @@
 import { useContext, useMemo, useState, type ReactNode } from 'react';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { ErrorBoundary } from 'react-error-boundary';
+import { shieldLastTap } from '../components/ui/TapShield';
 import { CrashScreen } from '../screens/CrashScreen';
 import { PALETTES, type Scheme } from '../theme/palettes';
 import { SchemeContext } from '../theme/theming';
@@ -36,6 +37,7 @@ export function Navigation(): ReactNode {
     <ErrorBoundary FallbackComponent={CrashScreen} onError={() => setHasCrashed(true)}>
       <NavigationContainer
         linking={LINKS}
+        onStateChange={shieldLastTap}
         theme={theme}
         documentTitle={PAGE_TITLE}
         initialState={hasCrashed ? AT_HOME : undefined}

@@ -35,11 +35,11 @@ export function discardDrafts(): void {
 export async function saveDraft(store: DraftStore): Promise<void> {
   const draft = store.getState();
   if (draft.phase !== 'unsaved' || saveBlocker(draft)) return;
-  store.setState({ phase: 'saving' });
-
   const result = resultOf(draft, Date.now());
+  store.setState({ phase: 'saving', knownVersions: [...draft.knownVersions, result.updatedAt] });
+
   const outcome = await (draft.original
-    ? updateTest(draft.original.id, result)
+    ? updateTest(draft.original.id, result, draft.knownVersions)
     : addTest(newTest(draft.exam, result, newId())));
 
   // A paper changed during the write is a new one, still unsaved.

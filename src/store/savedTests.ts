@@ -37,14 +37,13 @@ function show(text: string | null, records: readonly unknown[]): void {
   useSavedTests.setState({ text, records, tests, hasReadFailed: false });
 }
 
-/** Moves text that is not a list of tests to where no save will overwrite it. */
+/** Copies text that is not a list of tests to where no save will overwrite it. */
 async function setAside(device: Device, text: string): Promise<void> {
   const earlier = await device.read('tests.unreadable');
   const parsed = parseJson(earlier ?? '[]');
   const kept: unknown[] = Array.isArray(parsed) ? parsed : [earlier];
   await device.write('tests.unreadable', JSON.stringify([...new Set([...kept, text])]));
-  await device.remove('tests');
-  show(null, []);
+  show(text, []);
   useSavedTests.setState({ hasSetAside: true });
 }
 
@@ -84,11 +83,17 @@ export function addTest(test: PracticeTest): Promise<Outcome> {
   });
 }
 
-export function updateTest(id: string, result: TestResult): Promise<Outcome> {
+/** Refuses to overwrite a version of the test that the editor has not seen. */
+export function updateTest(
+  id: string,
+  result: TestResult,
+  knownVersions: readonly number[]
+): Promise<Outcome> {
   return enqueue(async (device) => {
     const { records, tests } = await reread(device);
     const test = tests.find((candidate) => candidate.id === id);
     if (!test) return 'gone';
+    if (!knownVersions.includes(test.updatedAt)) return 'changed';
     return write(
       device,
       records.map((record) => (record === test ? editedTest(test, result) : record))
@@ -113,6 +118,16 @@ export async function eraseTests(device: Device): Promise<void> {
   await device.remove('tests.unreadable');
   await device.remove('tests');
   useSavedTests.setState(useSavedTests.getInitialState());
+}
+
+/** Unreadable text stays under `tests` until Home has told of it, so a restart cannot skip that. */
+export function clearUnreadable(): Promise<Outcome> {
+  return enqueue(async (device) => {
+    const { text } = await reread(device);
+    if (Array.isArray(parseJson(text ?? '[]'))) return;
+    await device.remove('tests');
+    show(null, []);
+  });
 }
 
 export function dismissSetAside(): void {

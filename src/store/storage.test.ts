@@ -17,7 +17,11 @@ const OPERATIONS = {
   edit(id, pick) {
     const changed = (test) => (test.id === id ? { ...test, label: `L${pick}` } : test);
     return [
-      updateTest(id, { label: `L${pick}` }),
+      updateTest(
+        id,
+        { label: `L${pick}` },
+        useSavedTests.getState().tests.map(({ updatedAt }) => updatedAt)
+      ),
       (model) => (model.tests = model.tests.map(changed))
     ];
   },

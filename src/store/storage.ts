@@ -14,8 +14,8 @@ const device: Device = {
   remove: (key) => AsyncStorage.removeItem(key)
 };
 
-/** How a job ended: `full` is the size limit, `gone` a test deleted elsewhere. */
-export type Outcome = 'done' | 'failed' | 'full' | 'gone';
+/** How a job ended: `full` is the size limit, `gone` and `changed` another tab's doing. */
+export type Outcome = 'done' | 'failed' | 'full' | 'gone' | 'changed';
 
 let queue: Promise<Outcome> = Promise.resolve('done');
 

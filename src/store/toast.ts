@@ -30,7 +30,8 @@ export function hideToastLater({ isError }: ToastMessage): () => void {
 const FAILURES = {
   failed: "Couldn't save, try again",
   full: "Couldn't save: storage for tests is full. Delete some old tests first.",
-  gone: "Couldn't save: this test has been deleted."
+  gone: "Couldn't save: this test has been deleted.",
+  changed: "Couldn't save: this test was changed in another tab. Close it and edit it again."
 } as const;
 
 /** Says why a write did not happen, and nothing if it did. */

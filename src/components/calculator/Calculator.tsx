@@ -63,7 +63,7 @@ export function Calculator({ onClose }: Props): ReactNode {
         >
           {isNarrow && <Heading of='bar'>{title}</Heading>}
           {exam.may2027 ? (
-            <Text variant='caption' tone='inkMuted'>
+            <Text variant='caption' tone='inkMuted' style={styles.note}>
               May 2027 exam differs: {exam.may2027}
             </Text>
           ) : null}
@@ -117,6 +117,7 @@ const useStyles = themedStyles((palette) => ({
   margins: { paddingHorizontal: space.lg },
   thinMargins: { paddingHorizontal: space.sm },
   rows: { paddingTop: space.sm },
+  note: { marginBottom: space.sm },
   unpinned: { gap: space.md, marginTop: space.lg },
   footer: {
     gap: space.xs,

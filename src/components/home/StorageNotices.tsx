@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { loadAllData } from '../../store/allData';
-import { dismissSetAside, useSavedTests } from '../../store/savedTests';
+import { clearUnreadable, dismissSetAside, useSavedTests } from '../../store/savedTests';
 import { Notice } from '../ui/Notice';
 
 export function StorageNotices(): ReactNode {
   const hasReadFailed = useSavedTests((state) => state.hasReadFailed);
   const hasSetAside = useSavedTests((state) => state.hasSetAside);
+  useEffect(() => {
+    if (hasSetAside) void clearUnreadable();
+  }, [hasSetAside]);
   return (
     <>
       {hasReadFailed && (

@@ -51,5 +51,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.ink
   },
   error: { backgroundColor: palette.danger },
-  words: { flex: 1 }
+  words: { flex: 1, minWidth: 0 }
 }));

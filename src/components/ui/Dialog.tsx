@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme/theming';
 import { corner, size, space } from '../../theme/tokens';
+import { shieldLastTap, TapShield } from './TapShield';
 
 type Props = { name: string; onDismiss: () => void; children: ReactNode };
 
@@ -10,6 +11,10 @@ type Props = { name: string; onDismiss: () => void; children: ReactNode };
 export function Dialog({ name, onDismiss, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    shieldLastTap();
+    return shieldLastTap;
+  }, []);
   return (
     <Modal
       transparent
@@ -18,16 +23,18 @@ export function Dialog({ name, onDismiss, children }: Props): ReactNode {
       aria-label={name}
       onRequestClose={onDismiss}
     >
-      <View style={[styles.scrim, { paddingTop: top, paddingBottom: bottom }]}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onDismiss}
-        />
-        <View style={styles.sheet} onAccessibilityEscape={onDismiss}>
-          <ScrollView>{children}</ScrollView>
+      <TapShield>
+        <View style={[styles.scrim, { paddingTop: top, paddingBottom: bottom }]}>
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onDismiss}
+          />
+          <View style={styles.sheet} onAccessibilityEscape={onDismiss}>
+            <ScrollView>{children}</ScrollView>
+          </View>
         </View>
-      </View>
+      </TapShield>
     </Modal>
   );
 }
