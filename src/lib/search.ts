@@ -1,4 +1,5 @@
 import type { ExamFormat, ExamPref } from '../data/types';
+import { oncePer } from './oncePer';
 
 const ACCENTS_AND_DOTS = /[\u0300-\u036f.]/g;
 const SPACES_AND_PUNCTUATION = /[\s!-/:-@[-`{-~®™\u2010-\u2027]+/;
@@ -12,15 +13,13 @@ function wordsOf(text: string): string[] {
 /** An exam's name, nicknames and group: each run together, and as separate words. */
 type Terms = { phrases: string[]; words: string[] };
 
-const termsByExam = new WeakMap<ExamFormat, Terms>();
+const termsByExam = oncePer<ExamFormat, Terms>();
 
 function termsOf(exam: ExamFormat): Terms {
-  const known = termsByExam.get(exam);
-  if (known) return known;
-  const titles = [exam.name, ...exam.nicknames, exam.group].map(wordsOf);
-  const terms = { phrases: titles.map((words) => words.join('')), words: titles.flat() };
-  termsByExam.set(exam, terms);
-  return terms;
+  return termsByExam(exam, () => {
+    const titles = [exam.name, ...exam.nicknames, exam.group].map(wordsOf);
+    return { phrases: titles.map((words) => words.join('')), words: titles.flat() };
+  });
 }
 
 /** Ways to match, best first. */

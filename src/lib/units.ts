@@ -1,4 +1,5 @@
 import type { ExamFormat, Section } from '../data/types';
+import { oncePer } from './oncePer';
 
 // Floating point puts many composites 0.1 too low, so the rules work in whole numbers.
 
@@ -36,10 +37,8 @@ function overCommonDenominator(sections: readonly Section[]): UnitValues {
   };
 }
 
-const valuesByExam = new WeakMap<ExamFormat, UnitValues>();
+const valuesByExam = oncePer<ExamFormat, UnitValues>();
 
 export function unitValuesOf(exam: ExamFormat): UnitValues {
-  const values = valuesByExam.get(exam) ?? overCommonDenominator(exam.sections);
-  valuesByExam.set(exam, values);
-  return values;
+  return valuesByExam(exam, () => overCommonDenominator(exam.sections));
 }
