@@ -7,9 +7,13 @@ export function useKeptOffline(): void {
     if (!__DEV__) void navigator.serviceWorker?.register('/sw.js');
   }, []);
 
-  // Firefox asks the user, so wait until there is something to keep.
-  const hasTests = useSavedTests(({ tests }) => tests.length > 0);
-  useEffect(() => {
-    if (hasTests) void navigator.storage?.persist();
-  }, [hasTests]);
+  // Firefox asks the user, so wait until there is something to keep. A subscription, because
+  // selecting from the store here would redraw the whole app on the first save.
+  useEffect(
+    () =>
+      useSavedTests.subscribe(({ tests }, before) => {
+        if (tests.length > 0 && before.tests.length === 0) void navigator.storage?.persist();
+      }),
+    []
+  );
 }

@@ -37,6 +37,7 @@ export function ProgressScreen({ navigation, route }: ScreenProps<'Progress'>): 
     <View style={styles.overview}>
       {exam && (
         <ExamSwitch
+          // Closes its dialog when Back leaves this screen.
           key={`${isFocused}`}
           exam={exam}
           histories={histories}
