@@ -47,10 +47,10 @@ for (const [size, width, height] of SIZES) {
       page
     }) => {
       test.slow();
-      for (const { id, sections, may2027 } of EXAMS) {
+      for (const { id, formats, notice } of EXAMS) {
         await app.open(`/calculator/${id}`);
-        await expect(app.sliders()).toHaveCount(sections.length);
-        await expect(app.text('May 2027')).toHaveCount(may2027 ? 1 : 0);
+        await expect(app.sliders()).toHaveCount(formats['2025-26'].length);
+        await expect(app.text('May 2027')).toHaveCount(notice ? 1 : 0);
         await app.id('goal-5').tap();
         await expect(app.id('goal-5')).toHaveAttribute('aria-pressed', 'true');
         await expect.poll(() => layoutFaults(page), id).toEqual([]);

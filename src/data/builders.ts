@@ -1,6 +1,6 @@
-import type { ExamFormat, ExamGroup, Fraction, Section } from './types';
+import type { Exam, ExamGroup, FormatYear, Fraction, Section } from './types';
 
-export const FORMAT_YEAR = '2025-26';
+export const DEFAULT_YEAR: FormatYear = '2025-26';
 const CLOSE_MARGIN = 2;
 
 export function freeResponse(id: string, name: string, maxRaw: number, share: Fraction): Section {
@@ -16,14 +16,8 @@ export function multipleChoice(maxRaw: number, share: Fraction): Section {
   };
 }
 
-type ExamFacts = Omit<ExamFormat, 'group' | 'formatYear' | 'closeMargin'> &
-  Partial<Pick<ExamFormat, 'formatYear' | 'closeMargin'>>;
+type ExamFacts = Omit<Exam, 'group' | 'closeMargin'>;
 
-export function examsIn(group: ExamGroup, exams: ExamFacts[]): ExamFormat[] {
-  return exams.map((facts) => ({
-    group,
-    formatYear: FORMAT_YEAR,
-    closeMargin: CLOSE_MARGIN,
-    ...facts
-  }));
+export function examsIn(group: ExamGroup, exams: ExamFacts[]): Exam[] {
+  return exams.map((facts) => ({ group, closeMargin: CLOSE_MARGIN, ...facts }));
 }

@@ -1,4 +1,5 @@
 import { rawFrom } from '../../testing/papers';
+import { formatOf } from '../lib/format';
 import { predict } from '../lib/score';
 import { unitValuesOf } from '../lib/units';
 import { EXAMS, findExam } from './catalog';
@@ -6,7 +7,7 @@ import { EXAMS, findExam } from './catalog';
 test('23 exams have distinct ids, and eight change in May 2027', () => {
   expect(EXAMS).toHaveLength(23);
   expect(new Set(EXAMS.map(({ id }) => id)).size).toBe(23);
-  expect(EXAMS.filter(({ may2027 }) => may2027)).toHaveLength(8);
+  expect(EXAMS.filter(({ notice }) => notice)).toHaveLength(8);
 });
 
 test('no exam is found under the name of an object property', () => {
@@ -14,10 +15,12 @@ test('no exam is found under the name of an object property', () => {
 });
 
 describe.each(EXAMS)('$name', (exam) => {
-  const { sections, cutoffs, closeMargin, cutoffRange } = exam;
+  const format = formatOf(exam);
+  const { sections } = format;
+  const { cutoffs, closeMargin, cutoffRange } = exam;
 
   test('weights sum to exactly 1', () => {
-    const units = unitValuesOf(exam);
+    const units = unitValuesOf(format);
     const total = units.sections.reduce(
       (sum, { section, unitValue }) => sum + section.maxRaw * unitValue,
       0
@@ -44,10 +47,14 @@ describe.each(EXAMS)('$name', (exam) => {
 
   test('zeros give a 1 and full marks a clear 5', () => {
     const fullMarks = rawFrom(
-      exam,
+      format,
       sections.map(({ maxRaw }) => maxRaw)
     );
-    expect(predict(exam, rawFrom(exam, []))).toEqual({ composite: 0, scoreLow: 1, scoreHigh: 1 });
-    expect(predict(exam, fullMarks)).toEqual({ composite: 100, scoreLow: 5, scoreHigh: 5 });
+    expect(predict(format, rawFrom(format, []))).toEqual({
+      composite: 0,
+      scoreLow: 1,
+      scoreHigh: 1
+    });
+    expect(predict(format, fullMarks)).toEqual({ composite: 100, scoreLow: 5, scoreHigh: 5 });
   });
 });

@@ -3,9 +3,9 @@ import { HISTORY } from './exams/history';
 import { MATH_AND_CS } from './exams/mathAndCs';
 import { SCIENCES } from './exams/sciences';
 import { SOCIAL_SCIENCES } from './exams/socialSciences';
-import type { ExamFormat } from './types';
+import type { Exam } from './types';
 
-export const EXAMS: readonly ExamFormat[] = [
+export const EXAMS: readonly Exam[] = [
   ...MATH_AND_CS,
   ...SCIENCES,
   ...SOCIAL_SCIENCES,
@@ -16,12 +16,12 @@ export const EXAMS: readonly ExamFormat[] = [
 const examsById = new Map(EXAMS.map((exam) => [exam.id, exam]));
 
 /** For an id from outside: a link or a stored record. */
-export function findExam(id: string): ExamFormat | undefined {
+export function findExam(id: string): Exam | undefined {
   return examsById.get(id);
 }
 
 /** For an id that has already been checked. */
-export function examWithId(id: string): ExamFormat {
+export function examWithId(id: string): Exam {
   const exam = findExam(id);
   if (!exam) throw new Error(`No exam has the id ${id}`);
   return exam;

@@ -21,20 +21,37 @@ export type ExamGroup = 'Math & CS' | 'Sciences' | 'Social Sciences' | 'History'
 
 export type CutoffKey = 's2' | 's3' | 's4' | 's5';
 
-export type ExamFormat = {
+export type FormatYear = '2025-26';
+
+export type Exam = {
   id: string;
   name: string;
   group: ExamGroup;
-  formatYear: string;
-  sections: readonly Section[];
+  nicknames: readonly string[];
+  /** A released format is never changed or dropped: saved tests refer to it by its year. */
+  formats: Partial<Record<FormatYear, readonly Section[]>>;
   /** The estimated composite, in percent, at which each score begins. */
   cutoffs: Record<CutoffKey, number>;
   closeMargin: number;
-  nicknames: readonly string[];
   /** Where each cutoff could plausibly lie. Not a measured error. */
   cutoffRange: Record<CutoffKey, readonly [low: number, high: number]>;
-  /** What the May 2027 exam has in place of this format. */
-  may2027?: string;
+  /** What the next format year changes. */
+  notice?: string;
+};
+
+/** A paper's points are its share of full marks times `top`, rounded half up. */
+export type CutoffTable = {
+  top: number;
+  /** The lowest points for each score. */
+  cutoffs: Record<CutoffKey, number>;
+  /** Points this near a cutoff are a close call. */
+  margin: number;
+};
+
+/** All that the rules need to know of a paper. */
+export type Format = {
+  sections: readonly Section[];
+  table: CutoffTable;
 };
 
 /** Correct answers or points, by section id. */

@@ -1,4 +1,4 @@
-import type { ExamFormat } from '../data/types';
+import type { Exam } from '../data/types';
 
 type ChartPoint = { index: number; composite: number };
 
@@ -19,10 +19,7 @@ export function linePoints(composites: readonly number[], columns: number): Char
 }
 
 /** The lowest and highest composite on the chart: every point and every cutoff fits between. */
-export function shownRange(
-  { cutoffs }: ExamFormat,
-  points: readonly ChartPoint[]
-): [number, number] {
+export function shownRange({ cutoffs }: Exam, points: readonly ChartPoint[]): [number, number] {
   const composites = points.map(({ composite }) => composite);
   return [Math.min(cutoffs.s2, ...composites), Math.max(cutoffs.s5, ...composites)];
 }

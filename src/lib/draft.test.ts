@@ -17,7 +17,7 @@ import {
 } from './draft';
 
 const exam = examWithId('us-history');
-const dbq = exam.sections[4];
+const dbq = exam.formats['2025-26'][4];
 const filled = setValue(newDraft(exam), dbq, 4);
 
 test('a slip keeps its text, leaves the value alone and blocks Save until the row is set again', () => {

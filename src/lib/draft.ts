@@ -1,4 +1,5 @@
-import type { Day, ExamFormat, PracticeTest, RawScores, Section } from '../data/types';
+import type { Day, Exam, Format, PracticeTest, RawScores, Section } from '../data/types';
+import { formatOf } from './format';
 import { rawOf } from './score';
 import { clipLabel, parseWholeNumber } from './typing';
 
@@ -13,7 +14,8 @@ export type Paper = {
 export type Slip = 'notWhole' | 'clamped';
 
 export type Draft = {
-  exam: ExamFormat;
+  exam: Exam;
+  format: Format;
   paper: Paper;
   /** The rows last set by typing, by section id. */
   typed: Readonly<Record<string, { text: string; slip?: Slip } | undefined>>;
@@ -31,17 +33,19 @@ function clamp({ maxRaw }: Section, value: number): number {
   return Math.min(maxRaw, Math.max(0, value));
 }
 
-function rawFor(exam: ExamFormat, source: RawScores): RawScores {
+function rawFor(format: Format, source: RawScores): RawScores {
   return Object.fromEntries(
-    exam.sections.map((section) => [section.id, clamp(section, rawOf(source, section.id))])
+    format.sections.map((section) => [section.id, clamp(section, rawOf(source, section.id))])
   );
 }
 
-export function newDraft(exam: ExamFormat, original?: PracticeTest): Draft {
+export function newDraft(exam: Exam, original?: PracticeTest): Draft {
+  const format = formatOf(exam);
   return {
     exam,
+    format,
     paper: {
-      raw: rawFor(exam, original?.raw ?? {}),
+      raw: rawFor(format, original?.raw ?? {}),
       label: original?.label ?? '',
       takenOn: original?.takenOn ?? null
     },

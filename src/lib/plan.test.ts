@@ -1,8 +1,7 @@
 import * as fc from 'fast-check';
 import { anyGoal, anyRaw } from '../../testing/arbitraries';
 import { PLAN_CASES } from '../../testing/cases';
-import { rawFrom } from '../../testing/papers';
-import { EXAMS, examWithId } from '../data/catalog';
+import { FORMATS, formatFor, rawFrom } from '../../testing/papers';
 import { planFor } from './plan';
 import { predict } from './score';
 import { planStatusText } from './wording';
@@ -26,15 +25,16 @@ function follow(raw, lines, choose = cheapest) {
 }
 
 /** The plain greedy rule, uncut, written apart from the one under test. */
-function greedyList(exam, raw, goal) {
+function greedyList(format, raw, goal) {
   const EPSILON = 1e-9;
   const headroom = ({ id, maxRaw }) => maxRaw - raw[id];
   const byValue = (a, b) =>
     Math.abs(unitWorth(a) - unitWorth(b)) > EPSILON
       ? unitWorth(b) - unitWorth(a)
       : headroom(b) - headroom(a);
-  let need = exam.cutoffs[`s${goal}`] + exam.closeMargin - predict(exam, raw).composite;
-  return [...exam.sections].sort(byValue).flatMap((section) => {
+  let need =
+    (format.table.cutoffs[`s${goal}`] + format.table.margin) / 10 - predict(format, raw).composite;
+  return [...format.sections].sort(byValue).flatMap((section) => {
     const gain = Math.min(headroom(section), Math.ceil(need / unitWorth(section) - EPSILON));
     if (gain <= 0) return [];
     need -= gain * unitWorth(section);
@@ -43,30 +43,33 @@ function greedyList(exam, raw, goal) {
 }
 
 test.each(PLAN_CASES)('$exam to a $goal: $why', (example) => {
-  const exam = examWithId(example.exam);
-  const raw = rawFrom(exam, example.raw);
-  const { lines } = planFor(exam, raw, example.goal);
+  const format = formatFor(example.exam);
+  const raw = rawFrom(format, example.raw);
+  const { lines } = planFor(format, raw, example.goal);
   expect(summary(lines)).toEqual(example.lines);
-  expect(predict(exam, follow(raw, lines)).composite).toBe(example.reaches);
+  expect(predict(format, follow(raw, lines)).composite).toBe(example.reaches);
 });
 
 test('a goal whose cutoff plus margin is above 100 is unreachable', () => {
-  const history = examWithId('us-history');
-  const madeUp = { ...history, cutoffs: { ...history.cutoffs, s5: 99 } };
+  const history = formatFor('us-history');
+  const madeUp = {
+    ...history,
+    table: { ...history.table, cutoffs: { ...history.table.cutoffs, s5: 990 } }
+  };
   const plan = planFor(madeUp, rawFrom(madeUp, [40, 2]), 5);
   expect(plan).toEqual({ status: 'unreachable', lines: [] });
   expect(planStatusText(plan.status, 5)).toBe("A 5 isn't reachable from these inputs.");
 });
 
-describe.each(EXAMS)('$name', (exam) => {
+describe.each(FORMATS)('$name', (format) => {
   test('at most three lines reach the goal, however a pooled line is spread', () => {
     fc.assert(
-      fc.property(anyRaw(exam), anyGoal, fc.infiniteStream(fc.nat()), (raw, goal, picks) => {
-        const { status, lines } = planFor(exam, raw, goal);
-        expect(status).toBe(predict(exam, raw).scoreLow >= goal ? 'onTrack' : 'needsWork');
+      fc.property(anyRaw(format), anyGoal, fc.infiniteStream(fc.nat()), (raw, goal, picks) => {
+        const { status, lines } = planFor(format, raw, goal);
+        expect(status).toBe(predict(format, raw).scoreLow >= goal ? 'onTrack' : 'needsWork');
         expect(lines.length).toBeLessThanOrEqual(3);
         for (const choose of [cheapest, (open) => open[picks.next().value % open.length]]) {
-          expect(predict(exam, follow(raw, lines, choose)).scoreLow).toBeGreaterThanOrEqual(goal);
+          expect(predict(format, follow(raw, lines, choose)).scoreLow).toBeGreaterThanOrEqual(goal);
         }
       })
     );
@@ -74,10 +77,10 @@ describe.each(EXAMS)('$name', (exam) => {
 
   test('the plan is the greedy list whenever that has three lines or fewer', () => {
     fc.assert(
-      fc.property(anyRaw(exam), anyGoal, (raw, goal) => {
-        const greedy = greedyList(exam, raw, goal);
+      fc.property(anyRaw(format), anyGoal, (raw, goal) => {
+        const greedy = greedyList(format, raw, goal);
         fc.pre(greedy.length <= 3);
-        expect(summary(planFor(exam, raw, goal).lines)).toEqual(greedy);
+        expect(summary(planFor(format, raw, goal).lines)).toEqual(greedy);
       })
     );
   });

@@ -1,6 +1,6 @@
-import type { ExamFormat, Goal, RawScores, Section } from '../data/types';
-import { compositeTenths, cutoffOf, rawOf } from './score';
-import { TENTHS_IN_FULL_MARKS, toTenths, unitValuesOf } from './units';
+import type { Format, Goal, RawScores, Section } from '../data/types';
+import { cutoffOf, pointsOf, rawOf } from './score';
+import { unitValuesOf } from './units';
 
 export const GOALS = [3, 4, 5] as const;
 export const DEFAULT_GOAL: Goal = 4;
@@ -18,8 +18,8 @@ type Opening = { section: Section; from: number; headroom: number; unitValue: nu
 /** The openings behind one line of a plan. */
 type Group = Opening[];
 
-function openingsByValue(exam: ExamFormat, raw: RawScores): Opening[] {
-  return unitValuesOf(exam)
+function openingsByValue(format: Format, raw: RawScores): Opening[] {
+  return unitValuesOf(format)
     .sections.map(({ section, unitValue }) => {
       const from = rawOf(raw, section.id);
       return { section, from, unitValue, headroom: section.maxRaw - from };
@@ -75,13 +75,13 @@ function fillGreedily(groups: Group[], need: number): PlanLine[] {
 }
 
 /** At most three lines that together lift the paper clear of the goal's cutoff. */
-export function planFor(exam: ExamFormat, raw: RawScores, goal: Goal): Plan {
-  const aim = toTenths(cutoffOf(exam, goal)) + toTenths(exam.closeMargin);
-  const shortfall = aim - compositeTenths(exam, raw);
+export function planFor(format: Format, raw: RawScores, goal: Goal): Plan {
+  const aim = cutoffOf(format.table, goal) + format.table.margin;
+  const shortfall = aim - pointsOf(format, raw);
   if (shortfall <= 0) return { status: 'onTrack', lines: [] };
 
-  const need = Math.ceil((shortfall * unitValuesOf(exam).fullMarks) / TENTHS_IN_FULL_MARKS);
-  const openings = openingsByValue(exam, raw);
+  const need = Math.ceil((shortfall * unitValuesOf(format).fullMarks) / format.table.top);
+  const openings = openingsByValue(format, raw);
   if (worthOf(openings) < need) return { status: 'unreachable', lines: [] };
 
   const covering = firstCoveringSet(openings, MAX_PLAN_LINES, need);

@@ -10,7 +10,7 @@ test.each([
   ['another composite', { composite: 54.8 }, false],
   ['other ids', { raw: { mc: 50, frq1: 4, frq2: 5 } }, false],
   ['an extra section', { raw: { ...older.raw, essay: 0 } }, false],
-  ["this year's format, whatever it stored", { formatYear: exam.formatYear, composite: 1 }, true]
+  ["this year's format, whatever it stored", { formatYear: '2025-26', composite: 1 }, true]
 ])('a test with %s', (_, changes, fits) => {
   expect(fitsFormat({ ...older, ...changes }, exam)).toBe(fits);
 });

@@ -1,4 +1,4 @@
-import type { ExamFormat, ExamPref } from '../data/types';
+import type { Exam, ExamPref } from '../data/types';
 import { oncePer } from './oncePer';
 
 const ACCENTS_AND_DOTS = /[\u0300-\u036f.]/g;
@@ -13,9 +13,9 @@ function wordsOf(text: string): string[] {
 /** An exam's name, nicknames and group: each run together, and as separate words. */
 type Terms = { phrases: string[]; words: string[] };
 
-const termsByExam = oncePer<ExamFormat, Terms>();
+const termsByExam = oncePer<Exam, Terms>();
 
-function termsOf(exam: ExamFormat): Terms {
+function termsOf(exam: Exam): Terms {
   return termsByExam(exam, () => {
     const titles = [exam.name, ...exam.nicknames, exam.group].map(wordsOf);
     return { phrases: titles.map((words) => words.join('')), words: titles.flat() };
@@ -32,7 +32,7 @@ const MATCHERS: ((terms: Terms, query: string[]) => boolean)[] = [
   ({ phrases }, query) => phrases.some((phrase) => phrase.includes(query.join('')))
 ];
 
-function matchesOf(exams: readonly ExamFormat[], query: string[]): ExamFormat[] {
+function matchesOf(exams: readonly Exam[], query: string[]): Exam[] {
   const ranked = MATCHERS.flatMap((matches) =>
     exams.filter((exam) => matches(termsOf(exam), query))
   );
@@ -40,7 +40,7 @@ function matchesOf(exams: readonly ExamFormat[], query: string[]): ExamFormat[] 
 }
 
 /** The best matches first, or null when the text asks for nothing, as "" and "AP" do. */
-export function searchExams(exams: readonly ExamFormat[], text: string): ExamFormat[] | null {
+export function searchExams(exams: readonly Exam[], text: string): Exam[] | null {
   const words = wordsOf(text);
   const query = words[0] === 'ap' ? words.slice(1) : words;
   if (query.length === 0) return null;
@@ -51,10 +51,10 @@ export function searchExams(exams: readonly ExamFormat[], text: string): ExamFor
     : matchesOf(exams, wordsOf(query.join(' ').replace(/^ap/, '')));
 }
 
-type ExamShelf = { title: string; exams: ExamFormat[] };
+type ExamShelf = { title: string; exams: Exam[] };
 
 /** Every exam once: the recently used ones, then the others by field. */
-export function shelveExams(exams: readonly ExamFormat[], prefs: readonly ExamPref[]): ExamShelf[] {
+export function shelveExams(exams: readonly Exam[], prefs: readonly ExamPref[]): ExamShelf[] {
   const recent = [...prefs]
     .filter(({ lastOpenedAt }) => lastOpenedAt > 0)
     .sort((a, b) => b.lastOpenedAt - a.lastOpenedAt)

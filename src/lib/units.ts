@@ -1,4 +1,4 @@
-import type { ExamFormat, Section } from '../data/types';
+import type { Format, Section } from '../data/types';
 import { oncePer } from './oncePer';
 
 // Floating point puts many composites 0.1 too low, so the rules work in whole numbers.
@@ -37,8 +37,8 @@ function overCommonDenominator(sections: readonly Section[]): UnitValues {
   };
 }
 
-const valuesByExam = oncePer<ExamFormat, UnitValues>();
+const valuesByFormat = oncePer<Format, UnitValues>();
 
-export function unitValuesOf(exam: ExamFormat): UnitValues {
-  return valuesByExam(exam, () => overCommonDenominator(exam.sections));
+export function unitValuesOf(format: Format): UnitValues {
+  return valuesByFormat(format, () => overCommonDenominator(format.sections));
 }

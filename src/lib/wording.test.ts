@@ -1,4 +1,4 @@
-import { examWithId } from '../data/catalog';
+import { formatFor } from '../../testing/papers';
 import {
   closeCallText,
   nextScoreText,
@@ -8,7 +8,7 @@ import {
   spokenValue
 } from './wording';
 
-const history = examWithId('us-history');
+const history = formatFor('us-history');
 const [choice, shortAnswer, , , dbq] = history.sections;
 
 test.each([
@@ -25,14 +25,14 @@ test.each([
   [0, '32 more composite points to a 2'],
   [78, '']
 ])('from %d the next score reads "%s"', (composite, text) => {
-  expect(nextScoreText(history, composite)).toBe(text);
+  expect(nextScoreText(history.table, composite)).toBe(text);
 });
 
 test('a close call says which way it leans', () => {
   const close = { scoreLow: 3, scoreHigh: 4 };
-  expect(closeCallText(history, { ...close, composite: 57.9 })).toBe('Close call, leaning 3');
-  expect(closeCallText(history, { ...close, composite: 58 })).toBe('Close call, leaning 4');
-  expect(closeCallText(history, { scoreLow: 4, scoreHigh: 4, composite: 60 })).toBe('');
+  expect(closeCallText(history.table, { ...close, composite: 57.9 })).toBe('Close call, leaning 3');
+  expect(closeCallText(history.table, { ...close, composite: 58 })).toBe('Close call, leaning 4');
+  expect(closeCallText(history.table, { scoreLow: 4, scoreHigh: 4, composite: 60 })).toBe('');
 });
 
 test.each([

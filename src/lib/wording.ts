@@ -1,9 +1,9 @@
-import { FORMAT_YEAR } from '../data/builders';
-import type { ExamFormat, Goal, PracticeTest, Prediction, Section } from '../data/types';
+import { DEFAULT_YEAR } from '../data/builders';
+import type { CutoffTable, Format, Goal, PracticeTest, Prediction, Section } from '../data/types';
 import { dayText } from './dates';
 import type { ExamHistory } from './history';
 import { MAX_PLAN_LINES, type PlanLine } from './plan';
-import { leaningScore, nextScore } from './score';
+import { nextScore, scoreAt } from './score';
 import { toTenths } from './units';
 
 export const APP_NAME = 'Score Predictor';
@@ -18,7 +18,7 @@ export function formatYearText(formatYear: string): string {
   return formatYear.replace('-', '–');
 }
 
-export const FORMAT_YEAR_NOTE = `Exams follow the ${formatYearText(FORMAT_YEAR)} formats. Where the May 2027 exam differs, its calculator says how.`;
+export const FORMAT_YEAR_NOTE = `Exams follow the ${formatYearText(DEFAULT_YEAR)} formats. Where the May 2027 exam differs, its calculator says how.`;
 
 export function countText(count: number, singular: string): string {
   return `${count} ${singular}${count === 1 ? '' : 's'}`;
@@ -37,14 +37,14 @@ function resultText(prediction: Prediction): string {
   return `${scoreText(prediction)} (${percentText(prediction.composite)})`;
 }
 
-export function closeCallText(exam: ExamFormat, prediction: Prediction): string {
+export function closeCallText(table: CutoffTable, prediction: Prediction): string {
   if (prediction.scoreLow === prediction.scoreHigh) return '';
-  return `Close call, leaning ${leaningScore(exam, prediction.composite)}`;
+  return `Close call, leaning ${scoreAt(table, toTenths(prediction.composite))}`;
 }
 
-export function nextScoreText(exam: ExamFormat, composite: number): string {
-  const next = nextScore(exam, composite);
-  return next ? `${countText(next.distance, 'more composite point')} to a ${next.score}` : '';
+export function nextScoreText(table: CutoffTable, composite: number): string {
+  const next = nextScore(table, toTenths(composite));
+  return next ? `${countText(next.distance / 10, 'more composite point')} to a ${next.score}` : '';
 }
 
 export function spokenValue({ kind, maxRaw }: Section, value: number): string {
@@ -86,7 +86,7 @@ export function progressSummaryText(best: Prediction, latest: Prediction): strin
   return `Best: ${resultText(best)} · Latest: ${resultText(latest)}`;
 }
 
-export function structureText({ sections }: ExamFormat): string {
+export function structureText({ sections }: Format): string {
   const questions = sections.reduce(
     (sum, { kind, maxRaw }) => sum + (kind === 'mc' ? maxRaw : 0),
     0
@@ -102,7 +102,7 @@ export function chartText({ tests, best, latest }: ExamHistory): string {
 }
 
 /** Three lines as long as any in this exam's plans, to reserve room by. */
-export function wordiestPlan({ sections }: ExamFormat): PlanLine[] {
+export function wordiestPlan({ sections }: Format): PlanLine[] {
   const lengthOf = (line: PlanLine): number =>
     planLineText(line).length + planTargetText(line).length;
   const [longest, ...others] = sections

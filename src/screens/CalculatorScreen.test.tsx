@@ -138,9 +138,9 @@ test('with the keyboard open the plan scrolls, and the score and Save stay pinne
 
 test.each(EXAMS)(
   '$name at 200% text pins only the score and Save, and widens its fields',
-  async ({ id, sections }) => {
+  async ({ id, formats }) => {
     await openCalculator(id, { width: 320, height: 568, fontScale: 2 });
-    sections.forEach((section) => slide(section.id, section.maxRaw));
+    formats['2025-26'].forEach((section) => slide(section.id, section.maxRaw));
     expect(control('predicted-score')).toHaveTextContent('5');
     expect(['plan', 'next-score', 'predicted-score', 'save'].map(inScroll)).toEqual([
       true,

@@ -2,14 +2,14 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Calculator } from '../components/calculator/Calculator';
 import { Redirect } from '../components/shell/Redirect';
 import { findExam } from '../data/catalog';
-import type { ExamFormat } from '../data/types';
+import type { Exam } from '../data/types';
 import { DraftContext } from '../hooks/useDraft';
 import { useExits } from '../hooks/useExits';
 import type { ScreenProps } from '../navigation/types';
 import { openDraft, openEdit } from '../store/drafts';
 import { changeExamPref } from '../store/preferences';
 
-function OpenCalculator({ exam, edit }: { exam: ExamFormat; edit?: string }): ReactNode {
+function OpenCalculator({ exam, edit }: { exam: Exam; edit?: string }): ReactNode {
   const { close } = useExits();
   const [store] = useState(() => (edit === undefined ? openDraft(exam) : openEdit(exam, edit)));
   useEffect(() => {

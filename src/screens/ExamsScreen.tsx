@@ -7,7 +7,7 @@ import { Heading } from '../components/ui/Heading';
 import { Screen, ScreenBody } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { EXAMS } from '../data/catalog';
-import type { ExamFormat } from '../data/types';
+import type { Exam } from '../data/types';
 import { searchExams, shelveExams } from '../lib/search';
 import { countText } from '../lib/wording';
 import type { ScreenProps } from '../navigation/types';
@@ -18,7 +18,7 @@ export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
   const [query, setQuery] = useState('');
   const examPrefs = usePreferences((state) => state.examPrefs);
   const pick = useCallback(
-    ({ id }: ExamFormat) => navigation.navigate('Calculator', { examId: id }),
+    ({ id }: Exam) => navigation.navigate('Calculator', { examId: id }),
     [navigation]
   );
 
@@ -26,9 +26,7 @@ export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
   const found = matches?.length
     ? `${countText(matches.length, 'exam')} found`
     : 'No exam matches that. Try part of its name, like “bio”.';
-  const rowFor = (exam: ExamFormat): ReactNode => (
-    <ExamRow key={exam.id} exam={exam} onPick={pick} />
-  );
+  const rowFor = (exam: Exam): ReactNode => <ExamRow key={exam.id} exam={exam} onPick={pick} />;
   return (
     <Screen title='Exams'>
       <View style={styles.search}>

@@ -9,7 +9,7 @@ import { useToast } from './toast';
 const exam = examWithId('cs-principles');
 
 function enter(store, correct, label = '') {
-  store.setState((draft) => setLabel(setValue(draft, exam.sections[0], correct), label));
+  store.setState((draft) => setLabel(setValue(draft, exam.formats['2025-26'][0], correct), label));
   return store;
 }
 

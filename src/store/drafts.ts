@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { ExamFormat } from '../data/types';
+import type { Exam } from '../data/types';
 import { newDraft, saveBlocker, type Draft } from '../lib/draft';
 import { fitsFormat, newTest, resultOf } from '../lib/records';
 import { savedText } from '../lib/wording';
@@ -12,7 +12,7 @@ export type DraftStore = StoreApi<Draft>;
 const draftsByExam = new Map<string, DraftStore>();
 
 /** The exam's unsaved draft if it has one, or else a fresh one. */
-export function openDraft(exam: ExamFormat): DraftStore {
+export function openDraft(exam: Exam): DraftStore {
   const earlier = draftsByExam.get(exam.id);
   if (earlier && earlier.getState().phase !== 'saved') return earlier;
   const fresh = createStore(() => newDraft(exam));
@@ -21,7 +21,7 @@ export function openDraft(exam: ExamFormat): DraftStore {
 }
 
 /** A draft apart from the exam's own, which lasts only as long as its screen. */
-export function openEdit(exam: ExamFormat, testId: string): DraftStore | undefined {
+export function openEdit(exam: Exam, testId: string): DraftStore | undefined {
   const test = useSavedTests.getState().tests.find(({ id }) => id === testId);
   if (test?.examId !== exam.id || !fitsFormat(test, exam)) return undefined;
   return createStore(() => newDraft(exam, test));

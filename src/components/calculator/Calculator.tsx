@@ -26,7 +26,7 @@ type Props = { onClose: () => void };
 export function Calculator({ onClose }: Props): ReactNode {
   const styles = useStyles();
   const store = useDraftStore();
-  const { exam, original } = store.getState();
+  const { exam, format, original } = store.getState();
   const insets = useSafeAreaInsets();
   const room = useRoom();
   const order = useFieldOrder();
@@ -37,7 +37,12 @@ export function Calculator({ onClose }: Props): ReactNode {
   const title = original ? `Edit · ${exam.name}` : exam.name;
   const isPlanOpen = chosenPlanState ?? (isTight || !room.isCompact);
   const plan = (
-    <PlanPanel exam={exam} isOpen={isPlanOpen} onToggle={() => setChosenPlanState(!isPlanOpen)} />
+    <PlanPanel
+      exam={exam}
+      format={format}
+      isOpen={isPlanOpen}
+      onToggle={() => setChosenPlanState(!isPlanOpen)}
+    />
   );
   const goals = <GoalChips examId={exam.id} onChoose={() => store.setState(touch)} />;
 
@@ -49,7 +54,7 @@ export function Calculator({ onClose }: Props): ReactNode {
         trailingSpace={RESET_WIDTH * room.fontScale}
       />
       <View style={isNarrow ? styles.thinMargins : styles.margins}>
-        <LiveScoreCard exam={exam} room={room} />
+        <LiveScoreCard table={format.table} room={room} />
       </View>
       <ScrollView
         {...order.scrollerProps}
@@ -62,12 +67,12 @@ export function Calculator({ onClose }: Props): ReactNode {
           style={[styles.rows, isNarrow ? styles.thinMargins : styles.margins]}
         >
           {isNarrow && <Heading of='bar'>{title}</Heading>}
-          {exam.may2027 ? (
+          {exam.notice ? (
             <Text variant='caption' tone='inkMuted' style={styles.note}>
-              May 2027 exam differs: {exam.may2027}
+              May 2027 exam differs: {exam.notice}
             </Text>
           ) : null}
-          {exam.sections.map((section, place) => (
+          {format.sections.map((section, place) => (
             <SectionRow
               key={section.id}
               section={section}
@@ -77,20 +82,20 @@ export function Calculator({ onClose }: Props): ReactNode {
             />
           ))}
           <LabelAndDate
-            place={exam.sections.length}
+            place={format.sections.length}
             order={order}
             isNarrow={isNarrow}
             onDone={() => saveButton.current?.focus()}
           />
           {isTight && (
             <View style={styles.unpinned}>
-              {isMinimal && <LiveOutlookCard exam={exam} />}
+              {isMinimal && <LiveOutlookCard table={format.table} />}
               {goals}
               {plan}
             </View>
           )}
           <Disclosure title='How this is worked out'>
-            <Workings exam={exam} />
+            <Workings exam={exam} format={format} />
           </Disclosure>
         </View>
       </ScrollView>

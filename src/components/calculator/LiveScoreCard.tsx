@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ExamFormat, Score } from '../../data/types';
+import type { CutoffTable, Score } from '../../data/types';
 import { useDraft, useLive } from '../../hooks/useDraft';
 import type { Room } from '../../hooks/useRoom';
 import { predictionOf } from '../../lib/forecast';
@@ -14,7 +14,7 @@ import { SteadyBox } from '../ui/SteadyBox';
 import { Text } from '../ui/Text';
 import { LiveLine, LiveText } from './LiveLine';
 
-type Props = { exam: ExamFormat };
+type Props = { table: CutoffTable };
 
 function useScores(): { scoreLow: Score; scoreHigh: Score } {
   return {
@@ -32,12 +32,12 @@ function LiveNumerals({ isCompact }: { isCompact: boolean }): ReactNode {
   );
 }
 
-function LiveScale({ exam }: Props): ReactNode {
+function LiveScale({ table }: Props): ReactNode {
   const composite = useLive((draft) => predictionOf(draft).composite);
-  return <ScoreScale exam={exam} {...useScores()} composite={composite} />;
+  return <ScoreScale table={table} {...useScores()} composite={composite} />;
 }
 
-export function LiveScoreCard({ exam, room }: Props & { room: Room }): ReactNode {
+export function LiveScoreCard({ table, room }: Props & { room: Room }): ReactNode {
   const { isCompact, isMinimal, isNarrow } = room;
   return (
     <LeadCard isCompact={isCompact}>
@@ -49,13 +49,16 @@ export function LiveScoreCard({ exam, room }: Props & { room: Room }): ReactNode
           style={styles.right}
         />
         {!isMinimal && (
-          <LiveLine words={(prediction) => closeCallText(exam, prediction)} style={styles.right} />
+          <LiveLine words={(prediction) => closeCallText(table, prediction)} style={styles.right} />
         )}
       </ScoreHeadline>
       {!isMinimal && (
         <>
-          <LiveScale exam={exam} />
-          <LiveLine testID='next-score' words={({ composite }) => nextScoreText(exam, composite)} />
+          <LiveScale table={table} />
+          <LiveLine
+            testID='next-score'
+            words={({ composite }) => nextScoreText(table, composite)}
+          />
         </>
       )}
     </LeadCard>
@@ -63,15 +66,19 @@ export function LiveScoreCard({ exam, room }: Props & { room: Room }): ReactNode
 }
 
 /** What a minimal score card has no room for. It scrolls with the rows. */
-export function LiveOutlookCard({ exam }: Props): ReactNode {
-  const closeCall = closeCallText(exam, { composite: exam.cutoffs.s4, scoreLow: 3, scoreHigh: 4 });
-  const longest = `${nextScoreText(exam, 0.2)}\n${closeCall}`;
+export function LiveOutlookCard({ table }: Props): ReactNode {
+  const closeCall = closeCallText(table, {
+    composite: table.cutoffs.s4 / 10,
+    scoreLow: 3,
+    scoreHigh: 4
+  });
+  const longest = `${nextScoreText(table, 0.2)}\n${closeCall}`;
   return (
     <LeadCard isCompact>
-      <LiveScale exam={exam} />
+      <LiveScale table={table} />
       <SteadyBox tallest={<Text variant='small'>{longest}</Text>}>
-        <LiveText testID='next-score' words={({ composite }) => nextScoreText(exam, composite)} />
-        <LiveText words={(prediction) => closeCallText(exam, prediction)} />
+        <LiveText testID='next-score' words={({ composite }) => nextScoreText(table, composite)} />
+        <LiveText words={(prediction) => closeCallText(table, prediction)} />
       </SteadyBox>
     </LeadCard>
   );

@@ -1,28 +1,29 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ExamFormat } from '../../data/types';
-import { cutoffOf, cutoffRangeOf, SCORES_WITH_CUTOFF } from '../../lib/score';
+import { DEFAULT_YEAR } from '../../data/builders';
+import type { Exam, Format } from '../../data/types';
+import { CUTOFF_KEYS, cutoffOf, SCORES_WITH_CUTOFF } from '../../lib/score';
 import { countText, formatYearText, percentText } from '../../lib/wording';
 import { space } from '../../theme/tokens';
 import { FactList } from '../ui/FactList';
 import { Text } from '../ui/Text';
 
-type Props = { exam: ExamFormat };
+type Props = { exam: Exam; format: Format };
 
-export function Workings({ exam }: Props): ReactNode {
-  const shares = exam.sections.map(({ name, weight }) => ({
+export function Workings({ exam, format }: Props): ReactNode {
+  const shares = format.sections.map(({ name, weight }) => ({
     name,
     value: percentText(100 * weight)
   }));
   const cutoffs = [...SCORES_WITH_CUTOFF].reverse().map((score) => ({
     name: `${score} from ${percentText(cutoffOf(exam, score))}`,
-    value: `could be ${cutoffRangeOf(exam, score).map(percentText).join(' to ')}`
+    value: `could be ${exam.cutoffRange[CUTOFF_KEYS[score]].map(percentText).join(' to ')}`
   }));
   return (
     <View style={styles.workings}>
       <Text variant='small'>
         Your results add up to one mark out of 100, called the composite. In the{' '}
-        {formatYearText(exam.formatYear)} exam, each part counts for this much of it:
+        {formatYearText(DEFAULT_YEAR)} exam, each part counts for this much of it:
       </Text>
       <FactList facts={shares} />
       <Text variant='small'>

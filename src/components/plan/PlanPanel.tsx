@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ExamFormat, Goal } from '../../data/types';
+import type { Exam, Format, Goal } from '../../data/types';
 import { useDraft, useLive } from '../../hooks/useDraft';
 import type { Draft } from '../../lib/draft';
 import { planOf } from '../../lib/forecast';
@@ -17,7 +17,7 @@ import { PlanRow } from './PlanRow';
 
 const NEXT_STEP = 'Work on this next';
 
-type Props = { exam: ExamFormat; isOpen: boolean; onToggle: () => void };
+type Props = { exam: Exam; format: Format; isOpen: boolean; onToggle: () => void };
 
 function LiveRow({ place, goal }: { place: number; goal: Goal }): ReactNode {
   const wordsFrom =
@@ -34,10 +34,10 @@ function LiveRow({ place, goal }: { place: number; goal: Goal }): ReactNode {
   );
 }
 
-export function PlanPanel({ exam, isOpen, onToggle }: Props): ReactNode {
+export function PlanPanel({ exam, format, isOpen, onToggle }: Props): ReactNode {
   const goal = useGoal(exam.id);
   const status = useDraft((draft) => planOf(draft, goal)?.status ?? 'untouched');
-  const reserved = wordiestPlan(exam).slice(0, isOpen ? MAX_PLAN_LINES : 1);
+  const reserved = wordiestPlan(format).slice(0, isOpen ? MAX_PLAN_LINES : 1);
   const heading = (words: string): ReactNode => (
     <View style={styles.heading}>
       <Text variant='eyebrow' tone='accentInk' style={styles.words}>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { examWithId } from '../../data/catalog';
-import type { ExamFormat } from '../../data/types';
+import type { Exam } from '../../data/types';
 import type { ExamHistory } from '../../lib/history';
 import { countText } from '../../lib/wording';
 import { space } from '../../theme/tokens';
@@ -12,7 +12,7 @@ import { Heading } from '../ui/Heading';
 import { ListRow } from '../ui/ListRow';
 
 type Props = {
-  exam: ExamFormat;
+  exam: Exam;
   histories: readonly ExamHistory[];
   onSwitch: (examId: string) => void;
 };

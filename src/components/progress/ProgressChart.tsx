@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
-import type { ExamFormat, PracticeTest } from '../../data/types';
+import type { Exam, PracticeTest } from '../../data/types';
 import { linePoints, shownRange } from '../../lib/chart';
 import { dayText } from '../../lib/dates';
 import type { ExamHistory } from '../../lib/history';
@@ -23,9 +23,9 @@ const CUTOFF_LABEL_WIDTH = 72;
 const MAX_DOTS = 40;
 const COLUMN_WIDTH = 3;
 
-type Props = { exam: ExamFormat; history: ExamHistory };
+type Props = { exam: Exam; history: ExamHistory };
 
-type CutoffProps = { exam: ExamFormat; plotWidth: number; yOf: (composite: number) => number };
+type CutoffProps = { exam: Exam; plotWidth: number; yOf: (composite: number) => number };
 
 function CutoffLines({ exam, plotWidth, yOf }: CutoffProps): ReactNode {
   const palette = usePalette();

@@ -4,6 +4,7 @@ import { examWithId } from '../../data/catalog';
 import type { PracticeTest } from '../../data/types';
 import { useRoom } from '../../hooks/useRoom';
 import { dayText } from '../../lib/dates';
+import { formatOf } from '../../lib/format';
 import { percentText } from '../../lib/wording';
 import { unchanging } from '../ui/live/following';
 import { Text } from '../ui/Text';
@@ -43,7 +44,7 @@ export function SavedScoreCard({ test, caption, testID, onPress }: Props): React
         <ScoreHeadline score={numerals}>{figures}</ScoreHeadline>
       )}
       <ScoreScale
-        exam={examWithId(test.examId)}
+        table={formatOf(examWithId(test.examId)).table}
         {...scores}
         composite={unchanging(test.composite)}
       />

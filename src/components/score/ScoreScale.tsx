@@ -1,7 +1,7 @@
 import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
-import type { ExamFormat, Score } from '../../data/types';
+import type { CutoffTable, Score } from '../../data/types';
 import { scoreBands } from '../../lib/score';
 import { typeface } from '../../theme/fonts';
 import { usePalette } from '../../theme/theming';
@@ -16,15 +16,15 @@ const BAND_CORNER = 6;
 const BAND_GAP = 0.6;
 const MARKER = { width: 12, height: 8 };
 
-type Props = { exam: ExamFormat; scoreLow: Score; scoreHigh: Score; composite: Live<number> };
+type Props = { table: CutoffTable; scoreLow: Score; scoreHigh: Score; composite: Live<number> };
 
 /** Bands as wide as their share of the composite. The words around it say all that it shows. */
-export function ScoreScale({ exam, scoreLow, scoreHigh, composite }: Props): ReactNode {
+export function ScoreScale({ table, scoreLow, scoreHigh, composite }: Props): ReactNode {
   const { onAccent, accentDeep } = usePalette();
   return (
     <View aria-hidden style={styles.scale}>
       <Svg width='100%' height={BAND_HEIGHT}>
-        {scoreBands(exam).map(({ score, from, to }) => {
+        {scoreBands(table).map(({ score, from, to }) => {
           const isPredicted = score >= scoreLow && score <= scoreHigh;
           return (
             <Fragment key={score}>

@@ -14,7 +14,7 @@ export const HISTORY = examsIn('History', [
     id: 'us-history',
     name: 'US History',
     nicknames: ['apush', 'ushap', 'american history', 'united states history'],
-    sections: HISTORY_SECTIONS,
+    formats: { '2025-26': HISTORY_SECTIONS },
     cutoffs: { s2: 32, s3: 46, s4: 58, s5: 78 },
     cutoffRange: { s2: [27, 33], s3: [44, 48], s4: [58, 65], s5: [72, 80] }
   },
@@ -22,7 +22,7 @@ export const HISTORY = examsIn('History', [
     id: 'european-history',
     name: 'European History',
     nicknames: ['euro', 'apeh', 'ehap'],
-    sections: HISTORY_SECTIONS,
+    formats: { '2025-26': HISTORY_SECTIONS },
     cutoffs: { s2: 32, s3: 46, s4: 59, s5: 77 },
     cutoffRange: { s2: [28, 33], s3: [45, 48], s4: [58, 65], s5: [70, 80] }
   },
@@ -30,7 +30,7 @@ export const HISTORY = examsIn('History', [
     id: 'world-history',
     name: 'World History',
     nicknames: ['whap', 'apwh', 'world history modern'],
-    sections: HISTORY_SECTIONS,
+    formats: { '2025-26': HISTORY_SECTIONS },
     cutoffs: { s2: 29, s3: 49, s4: 57, s5: 78 },
     cutoffRange: { s2: [27, 33], s3: [42, 49], s4: [57, 64], s5: [70, 80] }
   }
