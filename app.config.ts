@@ -9,11 +9,20 @@ const APP_ID = 'app.scorepredictor';
 // Only a development build needs the network, to reach Metro.
 const isDevelopmentBuild = process.env.DEVELOPMENT_BUILD === '1';
 
+const INTER = [
+  { weight: 400, name: '400Regular' },
+  { weight: 600, name: '600SemiBold' },
+  { weight: 700, name: '700Bold' }
+].map(({ weight, name }) => ({
+  weight,
+  path: `./node_modules/@expo-google-fonts/inter/${name}/Inter_${name}.ttf`
+}));
+
 const config: ExpoConfig = {
   name: 'Score Predictor',
   slug: 'score-predictor',
   description: 'An offline score predictor and practice tracker for AP® exams.',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -47,7 +56,17 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`)
   },
   web: { output: 'single', favicon: './assets/splash-icon.png' },
+  experiments: { baseUrl: process.env.BASE_PATH },
   plugins: [
+    // An app built with Xcode 27 is stopped at launch unless it adopts scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-font',
+      {
+        ios: { fonts: INTER.map(({ path }) => path) },
+        android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: INTER }] }
+      }
+    ],
     [
       'expo-splash-screen',
       {

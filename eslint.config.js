@@ -12,7 +12,8 @@ const LAYERS = {
   'components/ui': ['theme'],
   components: ['hooks', 'theme', 'store', 'lib', 'data'],
   screens: ['components', 'hooks', 'theme', 'store', 'lib', 'data', 'navigation/types.ts'],
-  navigation: ['screens', 'components/ui', 'theme']
+  navigation: ['screens', 'components/ui', 'hooks', 'theme'],
+  host: ['store']
 };
 
 const SOURCE = ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}'];
@@ -53,7 +54,7 @@ module.exports = defineConfig([
     }
   },
   {
-    files: ['*.js', '{bench,scripts,testing}/**'],
+    files: ['*.js', '{bench,engines,scripts,testing}/**'],
     languageOptions: { globals: { ...globals.node, ...globals.browser } }
   },
   {

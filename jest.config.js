@@ -7,14 +7,14 @@ const standIns = {
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/src/**/*.test.tsx'],
+  testMatch: ['<rootDir>/testing/phone/*.test.tsx'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
       { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } }
     ]
   },
-  setupFiles: ['<rootDir>/testing/phoneSetup.ts'],
+  setupFiles: ['<rootDir>/testing/phone/setup.ts'],
   moduleNameMapper: {
     ...standIns,
     '^lucide-react-native/icons/(.*)$':

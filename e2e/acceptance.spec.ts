@@ -87,9 +87,13 @@ test('6. Save shows a toast, and Home shows the test, after a restart too', asyn
   await app.id('save').tap();
   await expect(app.id('toast')).toHaveText('Saved 3 or 4 (57.6%)');
   await app.goHome();
-  await expect(app.id('latest-test')).toContainText('Latest · US History3 or 457.6%Jan 6, 2027');
+  await expect(app.id('latest-test')).toContainText(
+    'Latest · US HistoryPredicted score3 or 4Composite57.6%Jan 6, 2027'
+  );
   await page.reload();
-  await expect(app.id('latest-test')).toContainText('Latest · US History3 or 457.6%Jan 6, 2027');
+  await expect(app.id('latest-test')).toContainText(
+    'Latest · US HistoryPredicted score3 or 4Composite57.6%Jan 6, 2027'
+  );
 });
 
 test('7. the chart has three points, with 70 marked best and 62 latest', async ({ app }) => {
@@ -157,9 +161,8 @@ test('10. editing the DBQ from 3 to 6 recomputes the test and moves its point', 
   await app.id('edit').tap();
   await expect(app.id('value-dbq')).toHaveValue('3');
   await app.finger.slide(app.id('slider-dbq'), 6);
-  await app.save();
-  await app.button('Close').tap();
-  await expect(app.id('test-detail')).toContainText('AB467.8%Jan 2, 2027');
+  await app.id('save').tap();
+  await expect(app.id('test-detail')).toContainText('ABPredicted score4Composite67.8%Jan 2, 2027');
   await app.button('Close').tap();
 
   await expect(app.id('progress-summary')).toHaveText('Best: 4 (67.8%) · Latest: 4 (67.8%)');

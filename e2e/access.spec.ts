@@ -27,6 +27,11 @@ for (const colorScheme of ['light', 'dark']) {
       await app.save();
       expect(await violations(page)).toEqual([]);
 
+      await app.tap('increase-mc', 'reset');
+      await expect(app.button('Undo')).toBeVisible();
+      expect(await violations(page)).toEqual([]);
+      await app.button('Undo').tap();
+
       await app.breakStorage('setItem');
       await app.id('goal-5').tap();
       await app.id('value-aaq').fill('3.5');
@@ -71,7 +76,7 @@ test('a change of score and a toast are each announced once', async ({ app, page
   expect(await page.evaluate(() => window.announced.filter(Boolean))).toEqual([
     '1 or 2',
     '2',
-    'Saved 2 (40%)'
+    'Saved 2 (40%) · Free response counted as 0Leave it out'
   ]);
 });
 
@@ -91,12 +96,14 @@ test('Tab reaches each control of the Calculator with a visible ring, and none o
   }
   const row = (id) => ['value', 'decrease', 'slider', 'increase'].map((part) => `${part}-${id}`);
   expect(stops).toEqual([
+    'paper',
     ...row('mc'),
     ...row('create'),
     'label',
     'date',
     'workings',
     'plan',
+    'plan-route',
     'goal-3',
     'goal-4',
     'goal-5',

@@ -68,8 +68,13 @@ test('the streak follows the week start and an edited date', async ({ app }) => 
   await app.id('edit').tap();
   await app.id('date').tap();
   await app.id('day-2027-01-02').tap();
-  await app.save();
-  await app.button('Close').tap();
+  await app.id('save').tap();
+  await expect(app.id('test-detail')).toBeVisible();
   await app.button('Close').tap();
   await expect(app.id('streak')).toContainText('2-week');
+});
+
+test('a lapsed streak says that there is none', async ({ app }) => {
+  await app.open('/', { tests: [savedTest('biology', [30], '2026-11-01')] });
+  await expect(app.id('streak')).toHaveText('No streak right nowPractice this week to start one');
 });

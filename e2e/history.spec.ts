@@ -29,18 +29,23 @@ test('Home opens on the latest score, with no flash of the empty state or the li
 test('a paper reads the same on every screen, from what was stored', async ({ app }) => {
   // Other cutoffs than today's gave these figures.
   await app.open('/', { tests: [{ ...history, composite: 77.6, scoreLow: 2, scoreHigh: 3 }] });
-  await expect(app.id('latest-test')).toContainText('2 or 377.6%Jan 5, 2027');
-  await expect(app.id('used-us-history')).toHaveText('US History1 test · Jan 52 or 3');
+  await expect(app.id('latest-test')).toContainText('2 or 3Composite77.6%Jan 5, 2027');
+  await expect(app.id('used-us-history')).toHaveText(
+    'US History1 test · Jan 52 or 3+1 more point on the DBQ'
+  );
   await app.id('used-us-history').tap();
   await expect(app.id('progress-summary')).toHaveText(
     'Best: 2 or 3 (77.6%) · Latest: 2 or 3 (77.6%)'
   );
-  await expect(app.id('test-row')).toHaveText('Jan 5, 202777.6% · AB2 or 3');
+  await expect(app.id('test-row')).toHaveText('ABJan 5, 2027 · 77.6%2 or 3');
   await app.id('test-row').tap();
-  await expect(app.id('test-detail')).toContainText('2 or 377.6%Jan 5, 2027');
+  await expect(app.id('test-detail')).toContainText('2 or 3Composite77.6%Jan 5, 2027');
 });
 
-test('Progress opens on the most recently tested exam and can switch', async ({ app, page }) => {
+test('Progress opens on the most recently tested exam and keeps the one switched to', async ({
+  app,
+  page
+}) => {
   await app.open('/', { tests: [history, biology] });
   await app.tab('Progress').tap();
   await expect(app.id('switch-exam')).toContainText('US History');
@@ -48,9 +53,50 @@ test('Progress opens on the most recently tested exam and can switch', async ({ 
   await app.id('switch-biology').tap();
   await expect(page).toHaveURL('/progress/biology');
   await expect(app.id('test-row')).toContainText('Dec 1, 2026');
-  await app.tab('Home').tap();
-  await app.tab('Progress').tap();
+  for (const name of ['Progress', 'Home', 'Progress']) await app.tab(name).tap();
+  await expect(app.id('switch-exam')).toContainText('Biology');
+});
+
+test('Progress stays on its exam when an edit moves a date', async ({ app }) => {
+  await app.open('/progress', { tests: [history, { ...biology, takenOn: '2027-01-04' }] });
+  await app.tap('test-row', 'edit', 'date', 'day-2027-01-01', 'save');
+  await expect(app.id('test-detail')).toContainText('Jan 1, 2027');
+  await app.button('Close').tap();
   await expect(app.id('switch-exam')).toContainText('US History');
+});
+
+test('from Home, Progress opens at the top', async ({ app }) => {
+  await app.open('/progress', { tests: many(30) });
+  await app.id('test-list').evaluate((list) => list.scrollBy(0, 900));
+  await app.tab('Home').tap();
+  await app.id('used-biology').tap();
+  await expect(app.id('progress-summary')).toBeInViewport();
+});
+
+test('a Hebrew label reorders nothing beside it', async ({ app }) => {
+  await app.open('/calculator/us-history');
+  await app.typeIn(...CLOSE_CALL, 'שרה');
+  await app.tap('date', 'day-2027-01-04');
+  await app.save();
+  const leftEdges = (element, words) =>
+    element.evaluate(
+      (root, wanted) =>
+        wanted.map((word) => {
+          const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+          while (!texts.nextNode().data.includes(word));
+          const range = document.createRange();
+          const start = texts.currentNode.data.indexOf(word);
+          range.setStart(texts.currentNode, start);
+          range.setEnd(texts.currentNode, start + word.length);
+          return Math.round(range.getBoundingClientRect().left);
+        }),
+      words
+    );
+  const inToast = await leftEdges(app.id('toast'), ['57.6', 'שרה', 'Jan']);
+  expect(inToast).toEqual([...inToast].sort((a, b) => a - b));
+  await app.open('/progress');
+  const [label, day, composite] = await leftEdges(app.id('test-row'), ['שרה', 'Jan', '57.6']);
+  expect([label, day < composite]).toEqual([day, true]);
 });
 
 test('the goal on Progress marks its cutoff and is the Calculator’s goal', async ({ app }) => {
@@ -99,9 +145,15 @@ test('with 5,000 tests the list draws only a few rows, and keeps its place behin
     await expect(row).toBeAttached({ timeout: 200 });
   }).toPass({ intervals: [0] });
   expect(await app.id('test-row').count()).toBeLessThan(120);
+  await row.tap({ trial: true });
+  const place = await row.boundingBox();
   await row.tap();
+  // Long enough for the covered list to act on whatever it measures.
+  await expect(app.id('edit')).toBeVisible();
+  await app.page.clock.runFor(2000);
   await app.button('Close').tap();
-  await expect(row).toBeInViewport();
+  await app.page.clock.runFor(2000);
+  expect(await row.boundingBox()).toEqual(place);
 });
 
 test('deleting asks first, then shows Progress, and Back does not return to the test', async ({
@@ -111,6 +163,9 @@ test('deleting asks first, then shows Progress, and Back does not return to the 
   await app.open('/', { tests: [history, biology] });
   await app.id('latest-test').tap();
   await app.id('delete').tap();
+  await expect(page.getByRole('dialog')).toContainText(
+    'US History · AB · Jan 5, 2027 · 3 or 4 (57.6%)'
+  );
   await page.keyboard.press('Escape');
   expect(await app.stored()).toHaveLength(2);
   await app.confirmDelete();

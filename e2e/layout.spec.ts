@@ -38,6 +38,13 @@ async function sweepSliders() {
   return { layouts: layouts.size, spills };
 }
 
+function zeroSliders() {
+  for (const slider of document.querySelectorAll('[type=range]')) {
+    slider.value = 0;
+    slider.dispatchEvent(new Event('input'));
+  }
+}
+
 for (const [size, width, height] of SIZES) {
   test.describe(size, () => {
     test.use({ viewport: { width, height } });
@@ -47,14 +54,19 @@ for (const [size, width, height] of SIZES) {
       page
     }) => {
       test.slow();
-      for (const { id, formats, notice } of EXAMS) {
+      for (const { id, formats } of EXAMS) {
         await app.open(`/calculator/${id}`);
         await expect(app.sliders()).toHaveCount(formats['2025-26'].length);
-        await expect(app.text('May 2027')).toHaveCount(notice ? 1 : 0);
+        await expect(app.text('May 2027')).toHaveCount(formats['2026-27'] ? 1 : 0);
         await app.id('goal-5').tap();
         await expect(app.id('goal-5')).toHaveAttribute('aria-pressed', 'true');
         await expect.poll(() => layoutFaults(page), id).toEqual([]);
-        expect(await page.evaluate(sweepSliders), id).toEqual({ layouts: 1, spills: 0 });
+        for (const otherRoute of ['Fewest points', 'Spread it out']) {
+          expect(await page.evaluate(sweepSliders), id).toEqual({ layouts: 1, spills: 0 });
+          await page.evaluate(zeroSliders);
+          await app.id('plan-route').tap();
+          await expect(app.id('plan-route')).toHaveText(otherRoute);
+        }
 
         // With a slip's note, and the workings open.
         await app.id('value-mc').fill('99');
@@ -64,6 +76,25 @@ for (const [size, width, height] of SIZES) {
         await expect(app.id('predicted-score')).toBeInViewport({ ratio: 1 });
         await expect(app.id('save')).toBeInViewport({ ratio: 1 });
       }
+    });
+
+    test('so do a part of an exam, May 2027 Statistics, and a change after Save', async ({
+      app,
+      page
+    }) => {
+      const expectSteady = async () => {
+        await expect.poll(() => layoutFaults(page)).toEqual([]);
+        expect(await page.evaluate(sweepSliders)).toEqual({ layouts: 1, spills: 0 });
+      };
+      await app.open('/calculator/statistics');
+      await app.tap('format-2026-27', 'increase-mc', 'increase-frq1', 'date', 'day-2027-01-04');
+      await app.save();
+      await page.clock.runFor(9000);
+      await expectSteady();
+      await expect(app.id('update')).toBeVisible();
+      await app.tap('paper', 'did-frq2', 'paper-done', 'goal-5');
+      await page.evaluate(zeroSliders);
+      await expectSteady();
     });
 
     test('every other screen fits', async ({ app, page }) => {
@@ -107,4 +138,32 @@ test('clearing a slip under a two-line name does not move its slider', async ({ 
   await app.finger.slide(app.id('slider-ebq'), 5);
   await expect(app.text('Enter a whole number')).toBeHidden();
   expect(await app.id('slider-ebq').boundingBox()).toEqual(before);
+});
+
+test("US History's six rows fit at 390×844, and the toast leaves the plan in view", async ({
+  app
+}) => {
+  await app.open('/calculator/us-history');
+  await app.slideIn([34, 2, 2, 1, 4, 3]);
+  for (const slider of await app.sliders().all()) await expect(slider).toBeInViewport({ ratio: 1 });
+  await app.save();
+  const [toast, plan] = [await app.id('toast').boundingBox(), await app.id('plan').boundingBox()];
+  expect(toast.y + toast.height).toBeLessThan(plan.y);
+});
+
+test('on its side with the keyboard open, the field and the score stay in view', async ({
+  app,
+  page
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.open('/calculator/us-history');
+  await app.id('value-dbq').tap();
+  await page.setViewportSize({ width: 844, height: 140 });
+  for (const testID of ['value-dbq', 'value-leq', 'label']) {
+    await expect(app.id(testID)).toBeFocused();
+    await expect(app.id(testID)).toBeInViewport({ ratio: 1 });
+    await expect(app.id('predicted-score')).toBeInViewport({ ratio: 1 });
+    await page.keyboard.type('3\n');
+  }
+  await app.save();
 });

@@ -24,7 +24,10 @@ test('the picker lists 23 exams by field, the recently used first, and searches 
     'English'
   ]);
   expect(await examIds(page)).toHaveLength(23);
-  expect((await examIds(page))[0]).toBe('exam-psychology');
+  await expect(page.getByRole('main').getByRole('button').first()).toHaveAttribute(
+    'data-testid',
+    'recent-psychology'
+  );
 
   for (const [query, id] of [
     ['AP bio', 'biology'],
@@ -46,7 +49,7 @@ test('Back and Forward retrace every screen, and a reload stays on each', async 
     [() => app.tab('Home').tap(), '/', 'Your scores'],
     [() => app.id('used-biology').tap(), '/progress/biology', 'Progress'],
     [() => app.id('test-row').tap(), `/test/${saved.id}`, 'Biology'],
-    [() => app.id('edit').tap(), `/calculator/biology?edit=${saved.id}`, 'Edit · Biology']
+    [() => app.id('edit').tap(), `/calculator/biology?edit=${saved.id}`, 'Edit · Jan 4, 2027']
   ];
   const expectAt = async ([, path, heading]) => {
     await expect(page).toHaveURL(path);
@@ -76,6 +79,7 @@ for (const [path, landing] of [
   ['/calculator/latin', '/exams'],
   ['/progress/constructor', '/progress'],
   ['/test/missing', '/'],
+  ['/test/%E0%A4', '/'],
   ['/calculator/biology?edit=missing', '/']
 ]) {
   test(`${path} lands on ${landing} with a message`, async ({ app, page }) => {
@@ -85,11 +89,18 @@ for (const [path, landing] of [
   });
 }
 
+test('doubled slashes lead where single ones do', async ({ app, page, baseURL }) => {
+  await app.open(`${baseURL}//exams`);
+  await expect(app.id('exam-search')).toBeVisible();
+  await expect(page).toHaveURL('/exams');
+});
+
 test('a rendering error shows a way back', async ({ app, page }) => {
   await app.open('/', { tests: [saved] });
+  await app.tab('Exams').tap();
   // The exam search needs it, and Home does not.
   await page.evaluate(() => delete String.prototype.normalize);
-  await app.tab('Exams').tap();
+  await app.id('exam-search').fill('bio');
   await expect(app.text('Something went wrong')).toBeVisible();
   await app.button('Back to Home').tap();
   await expect(app.id('latest-test')).toBeVisible();

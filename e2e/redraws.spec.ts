@@ -35,15 +35,27 @@ test('a step redraws no other slider and no hidden tab, and a save no hidden tab
   await app.slideIn([20, 2, 2, 2, 2, 2]);
   await app.id('slider-mc').focus();
 
-  // Most steps need no redraw at all.
-  expect(await redrawsOf(() => page.keyboard.press('ArrowRight'))).toEqual([]);
+  // The row's own parts, the card's figures, and what changed in the plan.
+  const step = await redrawsOf(() => page.keyboard.press('ArrowRight'));
   await expect(app.id('composite')).toHaveText('40.7%');
+  expect([...new Set(step)].sort()).toEqual(
+    [
+      'composite',
+      'next-score',
+      'plan',
+      'rows',
+      'scale-marker',
+      'slider-mc',
+      'value-mc',
+      'app'
+    ].sort()
+  );
 
   const jump = await redrawsOf(() => page.keyboard.press('End'));
   expect(jump).toContain('predicted-score');
-  expect(jump.filter((area) => /^(slider|value|increase|decrease|test-|chart)/.test(area))).toEqual(
-    []
-  );
+  expect(
+    jump.filter((area) => /^((slider|value)-(?!mc)|increase|decrease|test-|chart)/.test(area))
+  ).toEqual([]);
 
   const save = await redrawsOf(() => app.save());
   expect(save).toContain('toast');

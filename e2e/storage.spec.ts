@@ -1,5 +1,6 @@
 import { savedTest } from '../testing/papers';
 import released from '../testing/released/1.0.0.json';
+import withPapers from '../testing/released/1.1.0.json';
 import { App, expect, test } from './support/app';
 
 const earlier = savedTest('biology', [30]);
@@ -26,11 +27,17 @@ test('after a failed read, Home offers Retry and a save waits for a read that wo
   await expect(app.id('toast')).toHaveText("Couldn't save, try again");
   await app.goHome();
   await expect(app.text('saved tests could not be loaded')).toBeVisible();
+  await expect(app.text('No practice tests yet')).toBeHidden();
+  await app.tab('Progress').tap();
+  await expect(app.button('Retry')).toBeVisible();
+  await expect(app.text('Save a practice test')).toBeHidden();
+  await app.tab('Home').tap();
 
   await page.evaluate(() => (window.isMended = true));
   await app.button('Retry').tap();
   await expect(app.id('latest-test')).toContainText('Biology');
   await expect(app.button('Retry')).toBeHidden();
+  expect(await app.id('toast').count()).toBe(0);
   await app.button('New practice test').tap();
   await app.id('exam-chemistry').tap();
   await app.save();
@@ -122,7 +129,7 @@ test('a failed edit, goal, delete or setting says so, and the screen shows what 
     await expect(app.id('toast')).toBeHidden();
   };
   await app.open(`/test/${earlier.id}`, { tests: [earlier] });
-  await app.breakStorage('setItem');
+  const mend = await app.breakStorage('setItem');
   await app.id('edit').tap();
   await app.id('increase-mc').tap();
   await app.id('save').tap();
@@ -131,7 +138,7 @@ test('a failed edit, goal, delete or setting says so, and the screen shows what 
   await expectToast("Couldn't save, try again");
   await expect(app.id('goal-4')).toHaveAttribute('aria-pressed', 'true');
 
-  await app.button('Close').tap();
+  await app.tap('close', 'confirm-discard');
   await app.confirmDelete();
   await expectToast("Couldn't delete, try again");
   await expect(app.text('30 / 60')).toBeVisible();
@@ -142,6 +149,38 @@ test('a failed edit, goal, delete or setting says so, and the screen shows what 
   await expectToast("Couldn't save, try again");
   await expect(app.button('System')).toHaveAttribute('aria-pressed', 'true');
   expect(await app.stored()).toEqual([earlier]);
+
+  await app.button('Dark').tap();
+  await expect(app.id('toast')).toBeVisible();
+  await mend();
+  await app.button('Dark').tap();
+  await expect(app.button('Dark')).toHaveAttribute('aria-pressed', 'true');
+  expect(await app.id('toast').count()).toBe(0);
+});
+
+test('a second window shows a save at once', async ({ app, context }) => {
+  const other = new App(await context.newPage());
+  await other.open('/');
+  await app.open('/calculator/biology');
+  await saveOne(app);
+  await expect(other.id('latest-test')).toContainText('Biology');
+});
+
+test('with storage blocked, the score and every plan still work', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    const refusal = new DOMException('Access is denied', 'SecurityError');
+    Object.defineProperty(window, 'localStorage', {
+      get: () => {
+        throw refusal;
+      }
+    });
+    navigator.serviceWorker.register = () => Promise.reject(refusal);
+  });
+  await app.open('/calculator/us-history');
+  await app.typeIn(38, 2, 2, 2, 4, 3);
+  await app.tap('goal-5', 'plan-route');
+  await expect(app.id('plan-line').first()).toHaveText('+2 more points on the DBQ 4 → 6');
+  await expect(app.id('toast')).toHaveText("Couldn't save, try again");
 });
 
 test('the browser is asked to keep storage once there is a test to keep', async ({ app, page }) => {
@@ -174,4 +213,22 @@ test('what release 1.0.0 stored opens whole', async ({ app }) => {
   await app.open('/calculator/biology');
   await saveOne(app);
   expect((await app.stored()).slice(0, -1)).toEqual(released.tests);
+});
+
+test('what release 1.1.0 stored opens whole, and an edit that changes nothing stores the same', async ({
+  app
+}) => {
+  await app.open('/calculator/statistics', withPapers);
+  await expect(app.id('format-2026-27')).toHaveAttribute('aria-pressed', 'true');
+  await expect(app.id('plan-route')).toHaveText('Fewest points');
+  for (const { id, composite } of withPapers.tests) {
+    await app.open(`/test/${id}`);
+    await app.id('edit').tap();
+    await expect(app.id('composite')).toHaveText(`${composite}%`);
+    await app.id('save').tap();
+    await expect(app.id('test-detail')).toContainText(`${composite}%`);
+  }
+  expect(await app.stored()).toEqual(
+    withPapers.tests.map((saved) => ({ ...saved, updatedAt: expect.any(Number) }))
+  );
 });

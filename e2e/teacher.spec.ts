@@ -16,8 +16,7 @@ test.describe('on a laptop', () => {
     await keyboard.press('Tab');
     await keyboard.type('apush\n');
     await expect(app.id('save')).toBeVisible();
-    await keyboard.press('Tab');
-    await keyboard.press('Tab');
+    for (let stops = 0; stops < 3; stops += 1) await keyboard.press('Tab');
     await expect(app.id('value-mc')).toBeFocused();
 
     // With no pause at all: Enter leads on to Save, and Tab from there to Reset.

@@ -10,7 +10,29 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="preload" href="/fonts/inter-400.woff2" as="font" type="font/woff2" crossorigin />
+    <link rel="preload" href="/fonts/inter-600.woff2" as="font" type="font/woff2" crossorigin />
+    <link rel="preload" href="/fonts/inter-700.woff2" as="font" type="font/woff2" crossorigin />
     <style>
+      /* Optional: a font that comes late is left for the next visit, so that no text jumps. */
+      @font-face {
+        font-family: Inter;
+        font-weight: 400;
+        font-display: optional;
+        src: url('/fonts/inter-400.woff2');
+      }
+      @font-face {
+        font-family: Inter;
+        font-weight: 600;
+        font-display: optional;
+        src: url('/fonts/inter-600.woff2');
+      }
+      @font-face {
+        font-family: Inter;
+        font-weight: 700;
+        font-display: optional;
+        src: url('/fonts/inter-700.woff2');
+      }
       html,
       body,
       #root {

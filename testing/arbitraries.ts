@@ -1,4 +1,6 @@
 import * as fc from 'fast-check';
+import { canTotal, formatOf, rowsOf } from '../src/lib/format';
+import { tidied } from '../src/lib/paper';
 import { rawFrom } from './papers';
 
 /** Any paper in the format. Half are near zero, where plans are hardest. */
@@ -11,3 +13,41 @@ export function anyRaw(format) {
 }
 
 export const anyGoal = fc.constantFrom(3, 4, 5);
+
+/** The limits themselves, and the primes beside them, give the largest denominators. */
+const anyCount = (min, max, prime) =>
+  fc.oneof(fc.integer({ min, max }), fc.constantFrom(min, prime, max));
+
+const anyWorksheet = anyCount(20, 300, 293).chain((total) =>
+  fc
+    .uniqueArray(fc.integer({ min: 1, max: total }), { minLength: 4, maxLength: 4 })
+    .map((cutoffs) => ({ total, cutoffs: cutoffs.sort((a, b) => a - b) }))
+);
+
+const maybe = (arbitrary) => fc.oneof(fc.constant(undefined), arbitrary);
+
+/** Any settings that the sheet allows for one bundled format. */
+export function anySetup({ exam, year }, { isWhole = false } = {}) {
+  return fc
+    .record({
+      questions: maybe(anyCount(5, 150, 149)),
+      freeResponsePoints: canTotal(exam, year)
+        ? maybe(anyCount(1, 200, 199))
+        : fc.constant(undefined),
+      worksheet: maybe(anyWorksheet)
+    })
+    .chain((paper) => {
+      const ids = rowsOf(exam, { year, paper }).map(({ id }) => id);
+      return maybe(fc.subarray(ids, { maxLength: isWhole ? 0 : ids.length - 1 })).map((leftOut) =>
+        tidied(exam, { year, paper: { ...paper, leftOut } })
+      );
+    });
+}
+
+/** Any settings with any marks. */
+export function anyPaper(bundled, options) {
+  return anySetup(bundled, options).chain((setup) => {
+    const format = formatOf(bundled.exam, setup);
+    return anyRaw(format).map((raw) => ({ setup, format, raw }));
+  });
+}

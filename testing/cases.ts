@@ -285,3 +285,249 @@ export const PUBLISHED_CASES = [
     from: 'lumocalculator.com/math/apush-score-calculator'
   }
 ];
+
+/** null is a row left out. */
+export const PAPER_CASES = [
+  {
+    exam: 'calculus-ab',
+    paper: { year: '2026-27' },
+    raw: [30, 3, 3, 3, 3, 4, 4],
+    composite: 54.2,
+    score: '4',
+    why: 'read as 30 of 45 this is a close call'
+  },
+  {
+    exam: 'statistics',
+    paper: { year: '2026-27' },
+    raw: [28, 7, 6, 8, 5],
+    composite: 65.8,
+    score: '4',
+    why: 'the new tasks'
+  },
+  {
+    exam: 'precalculus',
+    paper: { year: '2026-27' },
+    raw: [25, 3, 3, 3, 2],
+    composite: 54.4,
+    score: '3 or 4',
+    why: 'one multiple-choice row'
+  },
+  {
+    exam: 'physics-1',
+    paper: { questions: 50, freeResponsePoints: 45 },
+    raw: [43, 22],
+    composite: 67.4,
+    score: '4',
+    why: 'an older paper'
+  },
+  {
+    exam: 'us-history',
+    paper: {},
+    raw: [44, null, null, null, null, null],
+    composite: 80,
+    score: '5',
+    restNeededFor4: 47,
+    why: 'multiple choice only; as zeros it was 1 or 2'
+  },
+  {
+    exam: 'us-history',
+    paper: {},
+    raw: [null, null, null, null, 4, null],
+    composite: 57.1,
+    score: '3 or 4',
+    restNeededFor4: 61,
+    why: 'one essay'
+  },
+  {
+    exam: 'us-history',
+    paper: {},
+    raw: [44, null, null, null, 3, null],
+    composite: 57.7,
+    score: '3 or 4',
+    restNeededFor4: 50,
+    why: 'the other tasks follow the DBQ, not multiple choice'
+  },
+  {
+    exam: 'calculus-bc',
+    paper: { questions: 15 },
+    raw: [9, 6, null, null, 4, null, null],
+    composite: 57.8,
+    score: '4',
+    restNeededFor4: 42,
+    why: 'a short set and two questions'
+  },
+  {
+    exam: 'psychology',
+    paper: {},
+    raw: [70, null, null],
+    composite: 93.3,
+    score: '5',
+    restNeededFor4: 12,
+    why: 'the rest is hardly needed'
+  },
+  {
+    exam: 'macroeconomics',
+    paper: {},
+    raw: [60, null, null, null],
+    composite: 100,
+    score: '5',
+    restNeededFor4: 0,
+    why: 'the goal is already safe'
+  },
+  {
+    exam: 'cs-principles',
+    paper: {},
+    raw: [30, null],
+    composite: 42.9,
+    score: '1',
+    restNeededFor4: 170,
+    why: 'the goal is out of reach'
+  },
+  {
+    exam: 'calculus-ab',
+    paper: { worksheet: { total: 108, cutoffs: [33, 41, 54, 67] } },
+    raw: [23, 5, 5, 4, 4, 4, 4],
+    composite: 49.6,
+    score: '4',
+    why: 'the 2012 worksheet: 53.6 rounds to 54, with no close call'
+  },
+  {
+    exam: 'calculus-ab',
+    paper: { worksheet: { total: 108, cutoffs: [33, 41, 54, 67] } },
+    raw: [22, 5, 5, 5, 4, 4, 4],
+    composite: 49.4,
+    score: '3',
+    why: '53.4 rounds to 53'
+  },
+  {
+    exam: 'chemistry',
+    paper: { freeResponsePoints: 46, worksheet: { total: 100, cutoffs: [27, 42, 58, 72] } },
+    raw: [35, 23],
+    composite: 54.2,
+    score: '3',
+    why: 'the 2014 worksheet; our estimate says 3 or 4'
+  }
+];
+
+export const BALANCED_CASES = [
+  {
+    exam: 'us-history',
+    raw: [28, 2, 1, 1, 3, 2],
+    goal: 4,
+    lines: [
+      ['leq', 2],
+      ['mc', 6],
+      ['pooled', 2]
+    ],
+    targets: [34, 2, 2, 1, 4, 4]
+  },
+  {
+    exam: 'us-history',
+    raw: [25, 2, 2, 2, 6, 5],
+    goal: 5,
+    lines: [['mc', 20]],
+    targets: [45, 2, 2, 2, 6, 5]
+  },
+  {
+    exam: 'us-history',
+    raw: [38, 2, 2, 2, 4, 3],
+    goal: 5,
+    lines: [
+      ['dbq', 2],
+      ['mc', 7],
+      ['leq', 2]
+    ],
+    targets: [45, 2, 2, 2, 6, 5]
+  },
+  {
+    exam: 'us-history',
+    raw: [34, 2, 2, 1, 4, 3],
+    goal: 4,
+    lines: [['leq', 1]],
+    targets: [34, 2, 2, 1, 4, 4]
+  },
+  {
+    exam: 'calculus-ab',
+    raw: [22, 4, 3, 4, 1, 3, 0],
+    goal: 4,
+    lines: [
+      ['frq6', 4],
+      ['mc', 3],
+      ['pooled', 10]
+    ],
+    targets: [25, 5, 5, 5, 5, 5, 4]
+  },
+  {
+    exam: 'physics-1',
+    raw: [14, 2, 3, 2, 1],
+    goal: 3,
+    lines: [
+      ['mc', 5],
+      ['frq4', 2],
+      ['pooled', 6]
+    ],
+    targets: [19, 4, 5, 4, 3]
+  },
+  {
+    exam: 'chemistry',
+    raw: [38, 6, 5, 5, 2, 2, 2, 2],
+    goal: 5,
+    lines: [
+      ['mc', 8],
+      ['frq2', 2],
+      ['pooled', 7]
+    ],
+    targets: [46, 7, 7, 7, 3, 3, 3, 3]
+  },
+  {
+    exam: 'english-language',
+    raw: [24, 4, 4, 4],
+    goal: 4,
+    lines: [['mc', 8]],
+    targets: [32, 4, 4, 4]
+  },
+  {
+    exam: 'english-language',
+    raw: [33, 4, 4, 4],
+    goal: 5,
+    lines: [
+      ['mc', 5],
+      ['synthesis', 1],
+      ['pooled', 2]
+    ],
+    targets: [38, 5, 5, 5]
+  },
+  {
+    exam: 'statistics',
+    raw: [28, 3, 2, 3, 2, 2, 1],
+    goal: 5,
+    lines: [
+      ['frq6', 2],
+      ['frq2', 1],
+      ['pooled', 2]
+    ],
+    targets: [28, 3, 3, 3, 3, 3, 3]
+  },
+  {
+    exam: 'environmental-science',
+    raw: [44, 5, 5, 2],
+    goal: 4,
+    lines: [
+      ['frq3', 4],
+      ['mc', 6],
+      ['pooled', 2]
+    ],
+    targets: [50, 6, 6, 6]
+  },
+  {
+    exam: 'biology',
+    raw: [0, 0, 0, 0, 0, 0, 0],
+    goal: 5,
+    lines: [
+      ['mc', 51],
+      ['frq1', 7],
+      ['pooled', 19]
+    ],
+    targets: [51, 7, 7, 3, 3, 3, 3]
+  }
+];

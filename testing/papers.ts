@@ -1,22 +1,50 @@
 import { EXAMS, examWithId } from '../src/data/catalog';
-import { formatOf } from '../src/lib/format';
+import { formatOf, rowsOf, yearsOf } from '../src/lib/format';
 import { predict } from '../src/lib/score';
 
-export const formatFor = (examId) => formatOf(examWithId(examId));
+export const formatFor = (examId, paper = {}, year = '2025-26') =>
+  formatOf(examWithId(examId), { year, paper });
 
 /** Every bundled format, named for a test's title. */
-export const FORMATS = EXAMS.map((exam) => ({ name: exam.name, ...formatOf(exam) }));
+export const FORMATS = EXAMS.flatMap((exam) =>
+  yearsOf(exam).map((year) => ({
+    name: `${exam.name} ${year}`,
+    exam,
+    year,
+    ...formatOf(exam, { year, paper: {} })
+  }))
+);
 
 export function rawFrom(format, values) {
   return Object.fromEntries(format.sections.map(({ id }, index) => [id, values[index] ?? 0]));
 }
 
+/** `values` follow the paper's rows, and null leaves one out. */
+export function paperFrom(examId, values, settings = {}, year = '2025-26') {
+  const rows = rowsOf(examWithId(examId), { year, paper: settings });
+  const leftOut = rows.filter((_, index) => values[index] === null).map(({ id }) => id);
+  const paper = { ...settings, ...(leftOut.length > 0 && { leftOut }) };
+  const format = formatFor(examId, paper, year);
+  return {
+    paper,
+    format,
+    raw: rawFrom(
+      format,
+      values.filter((value) => value !== null)
+    )
+  };
+}
+
 let made = 0;
 
 /** A record as the app would save it. */
-export function savedTest(examId, values, takenOn = '2027-01-04', changes = {}) {
-  const format = formatFor(examId);
-  const raw = rawFrom(format, values);
+export function savedTest(
+  examId,
+  values,
+  takenOn = '2027-01-04',
+  { paper: settings, year = '2025-26', ...changes } = {}
+) {
+  const { paper, format, raw } = paperFrom(examId, values, settings, year);
   made += 1;
   return {
     id: `00000000-0000-4000-8000-${String(made).padStart(12, '0')}`,
@@ -24,7 +52,8 @@ export function savedTest(examId, values, takenOn = '2027-01-04', changes = {}) 
     takenOn,
     raw,
     ...predict(format, raw),
-    formatYear: '2025-26',
+    formatYear: year,
+    ...(Object.keys(paper).length > 0 && { paper }),
     createdAt: 1_799_000_000_000 + made,
     updatedAt: 1_799_000_000_000 + made,
     ...changes

@@ -6,6 +6,14 @@ const NOW = new Date('2027-01-06T12:00:00-05:00');
 
 export const CLOSE_CALL = [34, 2, 2, 1, 4, 3];
 
+export const WORKSHEET_2012 = {
+  'worksheet-total': 108,
+  'worksheet-2': 33,
+  'worksheet-3': 41,
+  'worksheet-4': 54,
+  'worksheet-5': 67
+};
+
 export class App {
   constructor(page) {
     this.page = page;
@@ -61,6 +69,26 @@ export class App {
   async save() {
     await this.id('save').tap();
     await expect(this.id('save')).toHaveText('Saved');
+  }
+
+  /** Taps each test ID in turn. */
+  async tap(...testIDs) {
+    for (const testID of testIDs) await this.id(testID).tap();
+  }
+
+  /** Types a paper from the first row on, with Next after each entry. */
+  async typeIn(...entries) {
+    await this.fields().first().tap();
+    await this.page.keyboard.type(`${entries.join('\n')}\n`);
+  }
+
+  async fill(texts) {
+    for (const [testID, text] of Object.entries(texts)) await this.id(testID).fill(`${text}`);
+  }
+
+  async expectScore(score, composite) {
+    await expect(this.id('predicted-score')).toHaveText(score);
+    await expect(this.id('composite')).toHaveText(composite);
   }
 
   async goHome() {

@@ -1,8 +1,9 @@
 /** Runs in the page. Lists words that are cut off or overlap, and targets under 44 points. */
 function findFaults() {
   const faults = [];
-  const root = document.querySelector('[role=dialog]') ?? document.body;
-  const isShown = (element) => element.checkVisibility({ opacityProperty: true });
+  const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
+  const isShown = (element) =>
+    element.checkVisibility({ opacityProperty: true, visibilityProperty: true });
   const scrollerOf = (element) => {
     while (element && getComputedStyle(element).overflowY !== 'auto')
       element = element.parentElement;
@@ -19,7 +20,7 @@ function findFaults() {
     for (const box of range.getClientRects())
       boxes.push({ name, element, box, slack: box.height / 5 });
   }
-  for (const element of root.querySelectorAll('button, input, [role=tab]')) {
+  for (const element of root.querySelectorAll('button, input, [role=tab], [role=checkbox]')) {
     if (!isShown(element)) continue;
     const box = element.getBoundingClientRect();
     const name = element.dataset.testid ?? element.textContent;
@@ -42,8 +43,13 @@ function findFaults() {
       faults.push(`spills: ${a.name}`);
 
     for (const b of boxes.slice(index + 1)) {
+      // Save's notes lie on it, the title on the paper's button, and the route's button on the plan's.
       const isRelated =
-        b.element.contains(a.element) || (a.element.id === 'save-hint' && b.name === 'save');
+        b.element.contains(a.element) ||
+        (a.element.id === 'save-hint' && b.name === 'save') ||
+        (a.element.role === 'heading' && b.name === 'paper') ||
+        (a.element.closest('[data-testid=plan-route]') && b.name === 'plan') ||
+        (b.name === 'plan-route' && a.element.closest('[data-testid=plan]'));
       if (isRelated || scrollerOf(a.element) !== scrollerOf(b.element)) continue;
       const across = Math.min(a.box.right, b.box.right) - Math.max(a.box.left, b.box.left);
       const down = Math.min(a.box.bottom, b.box.bottom) - Math.max(a.box.top, b.box.top);

@@ -12,6 +12,16 @@ const tests = [
   })
 ];
 
+const WORKSHEET = { total: 108, cutoffs: [33, 41, 54, 67] };
+const part = savedTest('calculus-bc', [9, null], '2027-01-06', {
+  year: '2026-27',
+  paper: { questions: 15, freeResponsePoints: 54, worksheet: WORKSHEET }
+});
+const zeros = savedTest('calculus-bc', [30]);
+const classful = Array.from({ length: 10 }, (_, index) =>
+  savedTest('calculus-bc', [20 + index, 5], '2026-12-01', { label: `No. ${index}` })
+);
+
 /** Every screen and dialog: where it is, what is stored, and the test IDs to tap to get there. */
 const SCREENS = [
   { name: 'empty Home', path: '/' },
@@ -27,7 +37,22 @@ const SCREENS = [
   { name: 'Settings', path: '/settings' },
   { name: 'the confirm dialog', path: '/settings', taps: ['delete-all'] },
   { name: 'an untouched Calculator', path: '/calculator/statistics' },
-  { name: 'the month grid', path: '/calculator/biology', taps: ['date'] }
+  { name: 'the month grid', path: '/calculator/biology', taps: ['date'] },
+  {
+    name: 'the question on leaving Edit',
+    path: `/test/${tests[3].id}`,
+    taps: ['edit', 'increase-mc', 'close']
+  },
+  { name: 'Home with a part', path: '/', stored: { tests: [...classful, zeros, part] } },
+  { name: 'Progress with its filter', path: '/progress' },
+  { name: 'a part', path: `/test/${part.id}` },
+  { name: 'a test with zeros', path: `/test/${zeros.id}` },
+  { name: 'the paper sheet', path: '/calculator/calculus-bc', taps: ['paper'] },
+  {
+    name: 'its messages',
+    path: '/calculator/chemistry',
+    taps: ['paper', 'one-total', 'worksheet', 'did-mc', 'did-fr', 'paper-done']
+  }
 ];
 
 export async function onEveryScreen(app, check) {

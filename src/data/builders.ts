@@ -1,5 +1,6 @@
 import type { Exam, ExamGroup, FormatYear, Fraction, Section } from './types';
 
+export const FORMAT_YEARS: readonly FormatYear[] = ['2025-26', '2026-27'];
 export const DEFAULT_YEAR: FormatYear = '2025-26';
 const CLOSE_MARGIN = 2;
 
@@ -14,6 +15,10 @@ export function multipleChoice(maxRaw: number, share: Fraction): Section {
     kind: 'mc',
     unitLabel: 'correct'
   };
+}
+
+export function withQuestions(maxRaw: number, sections: readonly Section[]): Section[] {
+  return sections.map((section) => (section.kind === 'mc' ? { ...section, maxRaw } : section));
 }
 
 type ExamFacts = Omit<Exam, 'group' | 'closeMargin'>;

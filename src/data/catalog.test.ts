@@ -1,5 +1,4 @@
-import { rawFrom } from '../../testing/papers';
-import { formatOf } from '../lib/format';
+import { FORMATS, rawFrom } from '../../testing/papers';
 import { predict } from '../lib/score';
 import { unitValuesOf } from '../lib/units';
 import { EXAMS, findExam } from './catalog';
@@ -7,16 +6,31 @@ import { EXAMS, findExam } from './catalog';
 test('23 exams have distinct ids, and eight change in May 2027', () => {
   expect(EXAMS).toHaveLength(23);
   expect(new Set(EXAMS.map(({ id }) => id)).size).toBe(23);
-  expect(EXAMS.filter(({ notice }) => notice)).toHaveLength(8);
+  expect(
+    EXAMS.filter(({ formats }) => formats['2026-27']).map(({ id, formats }) => [
+      id,
+      formats['2026-27'][0].maxRaw
+    ])
+  ).toEqual(
+    [
+      'calculus-ab',
+      'calculus-bc',
+      'precalculus',
+      'statistics',
+      'physics-1',
+      'physics-2',
+      'physics-c-mechanics',
+      'physics-c-em'
+    ].map((id) => [id, 42])
+  );
 });
 
 test('no exam is found under the name of an object property', () => {
   expect(findExam('constructor')).toBeUndefined();
 });
 
-describe.each(EXAMS)('$name', (exam) => {
-  const format = formatOf(exam);
-  const { sections } = format;
+describe.each(FORMATS)('$name', (format) => {
+  const { exam, sections } = format;
   const { cutoffs, closeMargin, cutoffRange } = exam;
 
   test('weights sum to exactly 1', () => {

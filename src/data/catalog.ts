@@ -26,3 +26,6 @@ export function examWithId(id: string): Exam {
   if (!exam) throw new Error(`No exam has the id ${id}`);
   return exam;
 }
+
+/** Courses that the app does not cover, under names that search could take for one that it does. */
+export const LOOKALIKE_COURSES = ['computer science a', 'comp sci a', 'cs a', 'physics b', 'art'];

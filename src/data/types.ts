@@ -21,12 +21,13 @@ export type ExamGroup = 'Math & CS' | 'Sciences' | 'Social Sciences' | 'History'
 
 export type CutoffKey = 's2' | 's3' | 's4' | 's5';
 
-export type FormatYear = '2025-26';
+export type FormatYear = '2025-26' | '2026-27';
 
 export type Exam = {
   id: string;
   name: string;
   group: ExamGroup;
+  /** Other names that search knows it by, the course's full name among them. */
   nicknames: readonly string[];
   /** A released format is never changed or dropped: saved tests refer to it by its year. */
   formats: Partial<Record<FormatYear, readonly Section[]>>;
@@ -35,9 +36,24 @@ export type Exam = {
   closeMargin: number;
   /** Where each cutoff could plausibly lie. Not a measured error. */
   cutoffRange: Record<CutoffKey, readonly [low: number, high: number]>;
-  /** What the next format year changes. */
-  notice?: string;
 };
+
+export type Worksheet = {
+  total: number;
+  cutoffs: readonly [s2: number, s3: number, s4: number, s5: number];
+};
+
+/** Only what differs from the whole exam with estimated cutoffs. */
+export type PaperSettings = {
+  questions?: number;
+  /** Free response as one row, out of this many points. */
+  freeResponsePoints?: number;
+  leftOut?: readonly string[];
+  worksheet?: Worksheet;
+};
+
+/** Which paper of an exam was sat. */
+export type Setup = { year: FormatYear; paper: PaperSettings };
 
 /** A paper's points are its share of full marks times `top`, rounded half up. */
 export type CutoffTable = {
@@ -46,11 +62,17 @@ export type CutoffTable = {
   cutoffs: Record<CutoffKey, number>;
   /** Points this near a cutoff are a close call. */
   margin: number;
+  /** What a reader counts in, and how many of the table's points make one. */
+  unit: { name: string; points: number };
+  /** Where estimated cutoffs could plausibly lie, in percent. */
+  ranges?: Exam['cutoffRange'];
 };
 
 /** All that the rules need to know of a paper. */
 export type Format = {
+  /** The rows that were done. */
   sections: readonly Section[];
+  leftOut: readonly Section[];
   table: CutoffTable;
 };
 
@@ -70,6 +92,7 @@ export type PracticeTest = Prediction & {
   label?: string;
   raw: RawScores;
   formatYear: string;
+  paper?: PaperSettings;
   createdAt: number;
   updatedAt: number;
 };
@@ -78,11 +101,15 @@ export type ExamPref = {
   examId: string;
   goal: Goal;
   lastOpenedAt: number;
+  formatYear?: FormatYear;
 };
 
 export type WeekStart = 'mon' | 'sun';
 
+export type PlanRoute = 'fewest' | 'balanced';
+
 export type Settings = {
   theme: 'system' | 'light' | 'dark';
   weekStart: WeekStart;
+  planRoute?: PlanRoute;
 };

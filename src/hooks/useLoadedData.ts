@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { loadAllData } from '../store/allData';
 
-/** Loads stored data, and again on each return, for another browser tab may have saved. */
+/** Loads stored data, and again on each return, in case a read failed or a browser tab slept. */
 export function useLoadedData(): boolean {
   const [isLoaded, setIsLoaded] = useState(false);
   useEffect(() => {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { examWithId } from '../data/catalog';
-import { linePoints, shownRange } from './chart';
+import { shownRange, thinned } from './chart';
 
 test('a line keeps every point that fits, and otherwise its ends and extremes, in order', () => {
   const anyComposites = fc.array(fc.integer({ min: 0, max: 100 }), {
@@ -10,7 +10,10 @@ test('a line keeps every point that fits, and otherwise its ends and extremes, i
   });
   fc.assert(
     fc.property(anyComposites, (composites) => {
-      const points = linePoints(composites, 40);
+      const points = thinned(
+        composites.map((composite, index) => ({ index, composite })),
+        40
+      );
       const indexes = points.map(({ index }) => index);
       expect(indexes).toEqual([...new Set(indexes)].sort((a, b) => a - b));
       expect([indexes[0], indexes.at(-1)]).toEqual([0, composites.length - 1]);

@@ -1,13 +1,12 @@
 import type { Exam } from '../data/types';
 
-type ChartPoint = { index: number; composite: number };
+export type ChartPoint = { index: number; composite: number };
 
 /**
- * The points of a line that is `columns` wide. With more tests than columns, each column keeps its
+ * The points to draw in a chart that is `columns` wide. With more tests than columns, each column keeps its
  * lowest and highest, so no peak is lost and drawing stays bounded.
  */
-export function linePoints(composites: readonly number[], columns: number): ChartPoint[] {
-  const points = composites.map((composite, index) => ({ index, composite }));
+export function thinned(points: readonly ChartPoint[], columns: number): ChartPoint[] {
   const perColumn = Math.ceil(points.length / columns);
   const kept = new Set([points[0], points.at(-1)]);
   for (let start = 0; start < points.length; start += perColumn) {

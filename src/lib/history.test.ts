@@ -12,3 +12,11 @@ test('latest goes by the day taken and then by when it was saved; a tie for best
     { examId: 'chemistry', tests: [backdated], best: backdated, latest: backdated }
   ]);
 });
+
+test('a part is best or latest only while its exam has no whole paper', () => {
+  const part = savedTest('biology', [60, null, null, null, null, null, null], '2026-12-20');
+  expect(examHistories([early, part])).toMatchObject([
+    { tests: [early, part], best: early, latest: early }
+  ]);
+  expect(examHistories([part])).toMatchObject([{ best: part, latest: part }]);
+});

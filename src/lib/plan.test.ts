@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
-import { anyGoal, anyRaw } from '../../testing/arbitraries';
+import { anyGoal, anyPaper, anyRaw } from '../../testing/arbitraries';
 import { PLAN_CASES } from '../../testing/cases';
-import { FORMATS, formatFor, rawFrom } from '../../testing/papers';
+import { FORMATS, formatFor, paperFrom, rawFrom } from '../../testing/papers';
 import { planFor } from './plan';
 import { predict } from './score';
-import { planStatusText } from './wording';
+import { nextStepText } from './planWording';
 
 const summary = (lines) =>
   lines.map(({ section, gain }) => [section?.id ?? 'other free response', gain]);
@@ -57,25 +57,70 @@ test('a goal whose cutoff plus margin is above 100 is unreachable', () => {
     table: { ...history.table, cutoffs: { ...history.table.cutoffs, s5: 990 } }
   };
   const plan = planFor(madeUp, rawFrom(madeUp, [40, 2]), 5);
-  expect(plan).toEqual({ status: 'unreachable', lines: [] });
-  expect(planStatusText(plan.status, 5)).toBe("A 5 isn't reachable from these inputs.");
+  expect(plan).toEqual({ goal: 5, status: 'unreachable', lines: [] });
+  expect(nextStepText(plan)).toBe("A 5 isn't reachable from these inputs.");
 });
 
-describe.each(FORMATS)('$name', (format) => {
-  test('at most three lines reach the goal, however a pooled line is spread', () => {
+test('a worksheet whose 5 needs full marks is still within reach', () => {
+  const { format, raw } = paperFrom('calculus-ab', [22, 5, 5, 5, 4, 4, 4], {
+    worksheet: { total: 108, cutoffs: [33, 41, 54, 108] }
+  });
+  expect(predict(format, follow(raw, planFor(format, raw, 5).lines)).scoreLow).toBe(5);
+});
+
+test.each([
+  ['us-history', [44, null, null, null, null, null], 'For a 4, you need 47% of the rest'],
+  ['macroeconomics', [60, null, null, null], "You're on track for a 4"],
+  ['cs-principles', [30, null], "A 4 isn't reachable from these inputs."]
+])('part of %s has one plan on both routes', (examId, values, text) => {
+  const { format, raw } = paperFrom(examId, values);
+  for (const route of ['fewest', 'balanced'])
+    expect(nextStepText(planFor(format, raw, 4, route))).toBe(text);
+});
+
+describe.each(FORMATS)('$name', (bundled) => {
+  test('at most three lines reach the goal, on any whole paper, however a pooled line is spread', () => {
     fc.assert(
-      fc.property(anyRaw(format), anyGoal, fc.infiniteStream(fc.nat()), (raw, goal, picks) => {
-        const { status, lines } = planFor(format, raw, goal);
-        expect(status).toBe(predict(format, raw).scoreLow >= goal ? 'onTrack' : 'needsWork');
-        expect(lines.length).toBeLessThanOrEqual(3);
-        for (const choose of [cheapest, (open) => open[picks.next().value % open.length]]) {
-          expect(predict(format, follow(raw, lines, choose)).scoreLow).toBeGreaterThanOrEqual(goal);
+      fc.property(
+        anyPaper(bundled, { isWhole: true }),
+        anyGoal,
+        fc.infiniteStream(fc.nat()),
+        ({ format, raw }, goal, picks) => {
+          const { status, lines } = planFor(format, raw, goal);
+          expect(status).toBe(predict(format, raw).scoreLow >= goal ? 'onTrack' : 'needsWork');
+          expect(lines.length).toBeLessThanOrEqual(3);
+          for (const choose of [cheapest, (open) => open[picks.next().value % open.length]]) {
+            expect(predict(format, follow(raw, lines, choose)).scoreLow).toBeGreaterThanOrEqual(
+              goal
+            );
+          }
         }
-      })
+      )
+    );
+  });
+
+  test('the share of the rest that a part needs is the least whole percentage that is enough', () => {
+    fc.assert(
+      fc.property(anyPaper(bundled), anyGoal, ({ format, raw }, goal) => {
+        fc.pre(format.leftOut.length > 0);
+        const { table } = format;
+        const earned = format.sections.reduce((sum, row) => sum + raw[row.id] * unitWorth(row), 0);
+        const withRest = (percent) =>
+          format.leftOut.reduce((sum, { weight }) => sum + percent * weight, earned);
+        const aim = (100 * (table.cutoffs[`s${goal}`] + table.margin)) / table.top - 1e-9;
+        const { status, lines } = planFor(format, raw, goal);
+        expect(status).toBe(
+          withRest(0) >= aim ? 'onTrack' : withRest(100) < aim ? 'unreachable' : 'needsWork'
+        );
+        for (const { percent } of lines)
+          expect([withRest(percent - 1) >= aim, withRest(percent) >= aim]).toEqual([false, true]);
+      }),
+      { numRuns: 60 }
     );
   });
 
   test('the plan is the greedy list whenever that has three lines or fewer', () => {
+    const format = bundled;
     fc.assert(
       fc.property(anyRaw(format), anyGoal, (raw, goal) => {
         const greedy = greedyList(format, raw, goal);

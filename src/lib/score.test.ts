@@ -1,8 +1,11 @@
 import * as fc from 'fast-check';
-import { anyRaw } from '../../testing/arbitraries';
-import { PUBLISHED_CASES, SCORE_CASES } from '../../testing/cases';
-import { FORMATS, formatFor, rawFrom } from '../../testing/papers';
-import { pointsOf, predict } from './score';
+import { anyPaper } from '../../testing/arbitraries';
+import { PAPER_CASES, PUBLISHED_CASES, SCORE_CASES } from '../../testing/cases';
+import { FORMATS, formatFor, paperFrom, rawFrom } from '../../testing/papers';
+import released from '../../testing/released/1.0.0.json';
+import { restNeeded } from './plan';
+import { pointsOf, predict, scoreBands } from './score';
+import { unitValuesOf } from './units';
 import { scoreText } from './wording';
 
 const predictCase = ({ exam, raw }) => predict(formatFor(exam), rawFrom(formatFor(exam), raw));
@@ -18,29 +21,73 @@ test.each(PUBLISHED_CASES)('$exam agrees with $composite from $from', (example) 
   expect(Math.abs(gap)).toBeLessThanOrEqual(5);
 });
 
-describe.each(FORMATS)('$name', (format) => {
+test.each(PAPER_CASES)('$exam on another paper is "$score": $why', (example) => {
+  const { year, ...settings } = example.paper;
+  const { format, raw } = paperFrom(example.exam, example.raw, settings, year);
+  expect(predict(format, raw).composite).toBe(example.composite);
+  expect(scoreText(predict(format, raw))).toBe(example.score);
+  expect(format.leftOut.length > 0 ? restNeeded(format, raw, 4) : undefined).toBe(
+    example.restNeededFor4
+  );
+});
+
+test.each(released.tests)('$examId scores as release 1.0.0 scored it', (saved) => {
+  expect(saved).toMatchObject(predict(formatFor(saved.examId), saved.raw));
+});
+
+// The rule in fractions of any size, written apart from the one under test.
+const plus = ([a, b], [c, d]) => [a * d + c * b, b * d];
+const times = ([a, b], [c, d]) => [a * c, b * d];
+const sum = (fractions) => fractions.reduce(plus, [0n, 1n]);
+const weightOf = ({ exactWeight }) => exactWeight.map(BigInt);
+
+function exactShare({ sections, leftOut }, raw) {
+  const earned = (rows) =>
+    sum(rows.map((row) => times([BigInt(raw[row.id]), BigInt(row.maxRaw)], weightOf(row))));
+  const assumed = leftOut.map((row) => {
+    const alike = sections.filter(({ kind }) => kind === row.kind);
+    const basis = alike.length > 0 ? alike : sections;
+    return times(weightOf(row), times(earned(basis), sum(basis.map(weightOf)).reverse()));
+  });
+  return sum([earned(sections), ...assumed]);
+}
+
+const roundedHalfUp = ([top, bottom], scale) =>
+  Number((2n * BigInt(scale) * top + bottom) / (2n * bottom));
+
+describe.each(FORMATS)('$name, with any settings', (bundled) => {
   test('raising an input never lowers the composite or the score', () => {
     fc.assert(
-      fc.property(anyRaw(format), fc.constantFrom(...format.sections), (raw, { id, maxRaw }) => {
+      fc.property(anyPaper(bundled), fc.nat(), ({ format, raw }, pick) => {
+        const { id, maxRaw } = format.sections[pick % format.sections.length];
         const before = predict(format, raw);
         const after = predict(format, { ...raw, [id]: Math.min(maxRaw, raw[id] + 1) });
         for (const key of Object.keys(before))
           expect(after[key]).toBeGreaterThanOrEqual(before[key]);
-        expect([0, 1]).toContain(after.scoreHigh - after.scoreLow);
+        expect(format.table.margin > 0 ? [0, 1] : [0]).toContain(after.scoreHigh - after.scoreLow);
       })
     );
   });
 
-  test('the composite is the exact fraction, rounded half up', () => {
+  test('the composite and the points are the exact fraction, rounded half up', () => {
     fc.assert(
-      fc.property(anyRaw(format), (raw) => {
-        let [top, bottom] = [0n, 1n];
-        for (const { id, maxRaw, exactWeight } of format.sections) {
-          const under = BigInt(exactWeight[1] * maxRaw);
-          [top, bottom] = [top * under + BigInt(raw[id] * exactWeight[0]) * bottom, bottom * under];
-        }
-        const roundsUp = 2n * ((1000n * top) % bottom) >= bottom;
-        expect(pointsOf(format, raw)).toBe(Number((1000n * top) / bottom) + Number(roundsUp));
+      fc.property(anyPaper(bundled), ({ format, raw }) => {
+        const share = exactShare(format, raw);
+        expect(predict(format, raw).composite).toBe(roundedHalfUp(share, 1000) / 10);
+        expect(pointsOf(format, raw)).toBe(roundedHalfUp(share, format.table.top));
+        expect(Number.isSafeInteger(unitValuesOf(format).fullMarks * 2001)).toBe(true);
+      })
+    );
+  });
+
+  test('the marker stands in a band of the predicted score', () => {
+    fc.assert(
+      fc.property(anyPaper(bundled), ({ format, raw }) => {
+        const { composite, scoreLow, scoreHigh } = predict(format, raw);
+        const bands = scoreBands(format.table);
+        // The composite is rounded to a tenth.
+        expect(composite).toBeGreaterThanOrEqual(bands[scoreLow - 1].from - 0.051);
+        expect(composite).toBeLessThanOrEqual(bands[scoreHigh - 1].to + 0.051);
       })
     );
   });

@@ -1,5 +1,13 @@
-import type { CutoffKey, CutoffTable, Format, Prediction, RawScores, Score } from '../data/types';
-import { TENTHS_IN_FULL_MARKS, unitValuesOf } from './units';
+import type {
+  CutoffKey,
+  CutoffTable,
+  Format,
+  Goal,
+  Prediction,
+  RawScores,
+  Score
+} from '../data/types';
+import { TENTHS_IN_FULL_MARKS, unitValuesOf, type Valued } from './units';
 
 export const SCORES_WITH_CUTOFF = [2, 3, 4, 5] as const;
 type ScoreWithCutoff = (typeof SCORES_WITH_CUTOFF)[number];
@@ -22,18 +30,17 @@ export function rawOf(raw: RawScores, sectionId: string): number {
   return raw[sectionId] ?? 0;
 }
 
-/** What the paper is worth, in the units of `unitValuesOf`. */
-export function marksOf(format: Format, raw: RawScores): number {
-  let marks = 0;
-  for (const { section, unitValue } of unitValuesOf(format).sections)
-    marks += rawOf(raw, section.id) * unitValue;
-  return marks;
+export function marksOf(sections: readonly Valued[], raw: RawScores): number {
+  return sections.reduce(
+    (sum, { section, unitValue }) => sum + rawOf(raw, section.id) * unitValue,
+    0
+  );
 }
 
 /** The exact share of full marks, out of `top` and rounded half up. */
 export function pointsOf(format: Format, raw: RawScores, top: number = format.table.top): number {
-  const { fullMarks } = unitValuesOf(format);
-  return Math.floor((2 * top * marksOf(format, raw) + fullMarks) / (2 * fullMarks));
+  const { fullMarks, sections } = unitValuesOf(format);
+  return Math.floor((2 * top * marksOf(sections, raw) + fullMarks) / (2 * fullMarks));
 }
 
 export function scoreAt(table: CutoffTable, points: number): Score {
@@ -72,4 +79,9 @@ export function scoreBands(table: CutoffTable): ScoreBand[] {
     from: edges[index - 1] ?? 0,
     to: edges[index] ?? 100
   }));
+}
+
+/** The lowest points that are clear of any close call at the goal's cutoff. */
+export function aimFor(table: CutoffTable, goal: Goal): number {
+  return cutoffOf(table, goal) + table.margin;
 }

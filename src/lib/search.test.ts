@@ -17,6 +17,17 @@ test.each([
   ['physics1', 'physics-1'],
   ['AP ES', 'environmental-science'],
   ['pre-calc', 'precalculus'],
+  ['AP Comparative Government and Politics', 'comparative-government'],
+  ['AP United States Government and Politics', 'us-government'],
+  ['Advanced Placement United States History', 'us-history'],
+  ['AP Physics 1: Algebra-Based', 'physics-1'],
+  ['AP Physics 2: Algebra-Based', 'physics-2'],
+  ['Physics I', 'physics-1'],
+  ['physics ii', 'physics-2'],
+  ['AP English Literature & Composition', 'english-literature'],
+  ['apush exam', 'us-history'],
+  ['apush ex', 'us-history'],
+  ['the AP bio practice test', 'biology'],
   ['eng lit', 'english-literature'],
   ['AP U.S. Government & Politics', 'us-government'],
   ['AP World History: Modern', 'world-history'],
@@ -37,6 +48,20 @@ test.each([
   ['gov', ['us-government', 'comparative-government']],
   ['physics', ['physics-1', 'physics-2', 'physics-c-mechanics', 'physics-c-em']],
   ['social sciences', EXAMS.filter(({ group }) => group === 'Social Sciences').map(({ id }) => id)],
+  ...[
+    'computer science a',
+    'AP CSA',
+    'apcsa',
+    'AP Comp Sci A exam',
+    'art history',
+    'physics b',
+    'spanish language',
+    'AP Spanish Literature and Culture',
+    'african american studies',
+    'music theory',
+    'seminar',
+    'research'
+  ].map((text) => [text, []]),
   ['latin', []],
   ['生物', []]
 ])('"%s" lists %j', (text, ids) => expect(idsFor(text)).toEqual(ids));
@@ -45,7 +70,7 @@ test.each(['', '  ', 'AP', 'ap® ', '.*'])('"%s" asks for nothing', (text) => {
   expect(searchExams(EXAMS, text)).toBeNull();
 });
 
-test('the three last opened exams come first, and every exam is listed once', () => {
+test('the three last opened exams come first, and every exam stays in its field', () => {
   const prefs = ['biology', 'statistics', 'us-history', 'chemistry', 'psychology'].map(
     (examId, index) => ({
       examId,
@@ -62,5 +87,5 @@ test('the three last opened exams come first, and every exam is listed once', ()
     'English'
   ]);
   expect(shelves[0].exams.map(({ id }) => id)).toEqual(['chemistry', 'biology', 'us-history']);
-  expect(shelves.flatMap(({ exams }) => exams)).toHaveLength(23);
+  expect(shelves.slice(1).flatMap(({ exams }) => exams)).toEqual(EXAMS);
 });

@@ -1,13 +1,21 @@
+import { LOOKALIKE_COURSES } from '../data/catalog';
 import type { Exam, ExamPref } from '../data/types';
 import { oncePer } from './oncePer';
+import { folded } from './typing';
 
-const ACCENTS_AND_DOTS = /[\u0300-\u036f.]/g;
-const SPACES_AND_PUNCTUATION = /[\s!-/:-@[-`{-~®™\u2010-\u2027]+/;
+const SPACES_AND_PUNCTUATION = /[\s!-/:-@[-`{-~®\u2010-\u2027]+/;
+/** Words that people add to a course's name, and that tell no exam from another. */
+const FILLERS =
+  'and the for advanced placement exam exams test tests practice course class score scores calculator'.split(
+    ' '
+  );
 const MAX_RECENT = 3;
 
 function wordsOf(text: string): string[] {
-  const plain = text.normalize('NFD').replace(ACCENTS_AND_DOTS, '').toLowerCase();
-  return plain.split(SPACES_AND_PUNCTUATION).filter((word) => word !== '' && word !== 'and');
+  return folded(text.replace(/[.™]/g, ''))
+    .replace(/(phys\w*\s+)(ii?)\b/, (_, course: string, numeral: string) => course + numeral.length)
+    .split(SPACES_AND_PUNCTUATION)
+    .filter((word) => word !== '' && !FILLERS.includes(word));
 }
 
 /** An exam's name, nicknames and group: each run together, and as separate words. */
@@ -43,27 +51,33 @@ function matchesOf(exams: readonly Exam[], query: string[]): Exam[] {
 export function searchExams(exams: readonly Exam[], text: string): Exam[] | null {
   const words = wordsOf(text);
   const query = words[0] === 'ap' ? words.slice(1) : words;
-  if (query.length === 0) return null;
-  const matches = matchesOf(exams, query);
+  const last = query.at(-1);
+  if (last === undefined) return null;
   // "apush" is a nickname, but in "apbio" the "ap" is only a prefix.
-  return matches.length > 0
-    ? matches
-    : matchesOf(exams, wordsOf(query.join(' ').replace(/^ap/, '')));
+  const unprefixed = wordsOf(query.join(' ').replace(/^ap/, ''));
+  if (LOOKALIKE_COURSES.some((name) => wordsOf(name).join('') === unprefixed.join(''))) return [];
+  // "apush ex" is on its way to "apush exam".
+  const isInFiller = query.length > 1 && FILLERS.some((filler) => filler.startsWith(last));
+  const readings = [query, unprefixed, ...(isInFiller ? [query.slice(0, -1)] : [])];
+  return (
+    readings.map((reading) => matchesOf(exams, reading)).find(({ length }) => length > 0) ?? []
+  );
 }
 
-type ExamShelf = { title: string; exams: Exam[] };
+type ExamShelf = { title: string; exams: Exam[]; isRecent?: boolean };
 
-/** Every exam once: the recently used ones, then the others by field. */
+/** The recently used exams, then every exam under its field. */
 export function shelveExams(exams: readonly Exam[], prefs: readonly ExamPref[]): ExamShelf[] {
   const recent = [...prefs]
     .filter(({ lastOpenedAt }) => lastOpenedAt > 0)
     .sort((a, b) => b.lastOpenedAt - a.lastOpenedAt)
     .flatMap(({ examId }) => exams.filter(({ id }) => id === examId))
     .slice(0, MAX_RECENT);
-  const others = exams.filter((exam) => !recent.includes(exam));
-  const fields = [...new Set(others.map(({ group }) => group))].map((title) => ({
+  const fields = [...new Set(exams.map(({ group }) => group))].map((title) => ({
     title,
-    exams: others.filter(({ group }) => group === title)
+    exams: exams.filter(({ group }) => group === title)
   }));
-  return recent.length > 0 ? [{ title: 'Recently used', exams: recent }, ...fields] : fields;
+  return recent.length > 0
+    ? [{ title: 'Recently used', exams: recent, isRecent: true }, ...fields]
+    : fields;
 }

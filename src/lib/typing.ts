@@ -1,21 +1,27 @@
-import { graphemeSegments } from 'unicode-segmenter/grapheme';
+const DIGIT = /\p{Nd}/u;
+const DIGITS = /\p{Nd}/gu;
+/** Right-to-left keyboards and pastes bring these along unseen. */
+const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 
-export const MAX_LABEL_LENGTH = 40;
+/** Unicode lays out each script's digits in a run from 0 to 9. */
+function digitValue(digit: string): string {
+  const code = digit.codePointAt(0) ?? 0;
+  let first = code;
+  while (DIGIT.test(String.fromCodePoint(first - 1))) first -= 1;
+  return `${(code - first) % 10}`;
+}
 
 /** The whole number in a field, or null: "3.5", "-2" and "3 7" are not 35, 2 and 37. */
 export function parseWholeNumber(text: string): number | null {
-  // East Asian keyboards type full-width digits.
-  const digits = text.trim().replace(/[０-９]/g, (digit) => digit.normalize('NFKC'));
+  const digits = text.replace(DIRECTION_MARKS, '').trim().replace(DIGITS, digitValue);
   return /^\d*$/.test(digits) ? Number(digits) : null;
 }
 
-/** Counts characters as a reader does, so an emoji is one and is never cut. */
-export function clipLabel(text: string): string {
-  const leadingSpace = text.length - text.trimStart().length;
-  let length = 0;
-  for (const { index } of graphemeSegments(text.slice(leadingSpace))) {
-    if (length === MAX_LABEL_LENGTH) return text.slice(0, leadingSpace + index);
-    length += 1;
-  }
-  return text;
+/** Text as searches compare it: without case, accents or spaces at the ends. */
+export function folded(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
 }

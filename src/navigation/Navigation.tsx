@@ -1,7 +1,7 @@
 import { useContext, useMemo, useState, type ReactNode } from 'react';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { ErrorBoundary } from 'react-error-boundary';
-import { shieldLastTap } from '../components/ui/TapShield';
+import { useShieldLastTap } from '../components/ui/TapShield';
 import { CrashScreen } from '../screens/CrashScreen';
 import { PALETTES, type Scheme } from '../theme/palettes';
 import { SchemeContext } from '../theme/theming';
@@ -31,6 +31,7 @@ function themeFor(scheme: Scheme): Theme {
 export function Navigation(): ReactNode {
   const scheme = useContext(SchemeContext);
   const theme = useMemo(() => themeFor(scheme), [scheme]);
+  const shieldLastTap = useShieldLastTap();
   // After a crash, following the link again would reopen the screen that crashed.
   const [hasCrashed, setHasCrashed] = useState(false);
   return (

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import {
-  createBottomTabNavigator,
-  type BottomTabNavigationOptions
-} from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+  useIsFocused,
+  useNavigationState,
+  type ParamListBase,
+  type TabNavigationState
+} from '@react-navigation/native';
 import { CalculatorScreen } from '../screens/CalculatorScreen';
 import { ExamsScreen } from '../screens/ExamsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -13,94 +14,64 @@ import { NotFoundScreen } from '../screens/NotFoundScreen';
 import { ProgressScreen } from '../screens/ProgressScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TestDetailScreen } from '../screens/TestDetailScreen';
-import { typeface } from '../theme/fonts';
-import { ICONS, type IconName } from '../theme/icons';
-import { usePalette } from '../theme/theming';
-import { size, space, typeScale } from '../theme/tokens';
-import type { RouteParams } from './types';
+import { phoneBack } from './phoneBack';
+import { TabBar } from './TabBar';
+import { isTab, type RouteParams } from './types';
 
 const Tab = createBottomTabNavigator<RouteParams>();
 
-const BAR_HEIGHT = 60;
-/** Below this, as on a zoomed page, four labels do not fit and the icons stand alone. */
-const LABELLED_WIDTH = 240;
+const OPTIONS = { headerShown: false };
 
-function tabWith(icon: IconName, name: string): BottomTabNavigationOptions {
-  const Glyph = ICONS[icon];
-  return {
-    tabBarAccessibilityLabel: name,
-    tabBarIcon: ({ color }) => <Glyph aria-hidden size={size.icon + space.xs / 2} color={color} />
-  };
-}
+type LayoutProps = { children: ReactElement };
 
-function WhileFocused({ children }: { children: ReactNode }): ReactNode {
+/** A screen that is not on show is not mounted, so it costs nothing and opens fresh. */
+function WhileFocused({ children }: LayoutProps): ReactNode {
   return useIsFocused() && children;
 }
 
-/** A screen that is not on show is not mounted, so it costs nothing and opens fresh. */
-function unmountedWhenHidden({ children }: { children: ReactElement }): ReactElement {
-  return <WhileFocused>{children}</WhileFocused>;
+function lastTabOf({ history, routes }: TabNavigationState<ParamListBase>): string | undefined {
+  return history.map(({ key }) => routes.find((route) => route.key === key)?.name).findLast(isTab);
 }
 
+/** Progress stays under a test that it opened, to keep its place in a long list. */
+function WhileLastTab({ children }: LayoutProps): ReactNode {
+  const isFocused = useIsFocused();
+  const isLastTab = useNavigationState(
+    (state) => lastTabOf(state as TabNavigationState<ParamListBase>) === 'Progress'
+  );
+  return isLastTab && <View style={[styles.screen, !isFocused && styles.covered]}>{children}</View>;
+}
+
+const whileFocused = ({ children }: LayoutProps): ReactElement => (
+  <WhileFocused>{children}</WhileFocused>
+);
+const whileLastTab = ({ children }: LayoutProps): ReactElement => (
+  <WhileLastTab>{children}</WhileLastTab>
+);
+const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+
 export function Tabs(): ReactNode {
-  const palette = usePalette();
-  const { bottom } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
   return (
     <Tab.Navigator
       backBehavior='fullHistory'
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: palette.accentInk,
-        tabBarInactiveTintColor: palette.inkMuted,
-        tabBarLabelPosition: 'below-icon',
-        tabBarShowLabel: width >= LABELLED_WIDTH,
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: styles.tabName,
-        tabBarStyle: [styles.tabs, { height: BAR_HEIGHT + bottom }]
-      }}
+      UNSTABLE_router={Platform.OS === 'web' ? undefined : phoneBack}
+      screenOptions={OPTIONS}
+      screenLayout={whileFocused}
+      tabBar={tabBar}
     >
-      <Tab.Group screenLayout={unmountedWhenHidden}>
-        <Tab.Screen name='Home' component={HomeScreen} options={tabWith('house', 'Home')} />
-        <Tab.Screen name='Exams' component={ExamsScreen} options={tabWith('list', 'Exams')} />
-      </Tab.Group>
-      {/* Stays mounted, to keep its place in a long list while one of its tests is open. */}
-      <Tab.Screen
-        name='Progress'
-        component={ProgressScreen}
-        options={tabWith('trend', 'Progress')}
-        listeners={({ navigation }) => ({
-          // The tab opens on the most recently tested exam, not on the last one shown.
-          tabPress: (event) => {
-            event.preventDefault();
-            navigation.navigate('Progress', {});
-          }
-        })}
-      />
-      <Tab.Screen
-        name='Settings'
-        component={SettingsScreen}
-        options={tabWith('gear', 'Settings')}
-        layout={unmountedWhenHidden}
-      />
-      <Tab.Group
-        screenLayout={unmountedWhenHidden}
-        screenOptions={{
-          tabBarButton: () => null,
-          tabBarItemStyle: styles.gone,
-          tabBarStyle: styles.gone
-        }}
-      >
-        <Tab.Screen name='Calculator' component={CalculatorScreen} />
-        <Tab.Screen name='TestDetail' component={TestDetailScreen} />
-        <Tab.Screen name='NotFound' component={NotFoundScreen} />
-      </Tab.Group>
+      <Tab.Screen name='Home' component={HomeScreen} />
+      <Tab.Screen name='Exams' component={ExamsScreen} />
+      <Tab.Screen name='Progress' component={ProgressScreen} layout={whileLastTab} />
+      <Tab.Screen name='Settings' component={SettingsScreen} />
+      <Tab.Screen name='Calculator' component={CalculatorScreen} />
+      <Tab.Screen name='TestDetail' component={TestDetailScreen} />
+      <Tab.Screen name='NotFound' component={NotFoundScreen} />
     </Tab.Navigator>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingTop: space.xs, elevation: 0 },
-  tabName: { ...typeface.semibold, ...typeScale.xs },
-  gone: { display: 'none' }
+  screen: { flex: 1 },
+  // Out of a browser's tab order, but still laid out: a list that measures 0 high loses its place.
+  covered: Platform.select({ web: { visibility: 'hidden' } as ViewStyle, default: {} })
 });

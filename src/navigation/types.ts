@@ -20,3 +20,10 @@ declare global {
     interface RootParamList extends RouteParams {}
   }
 }
+
+/** The routes with a button in the tab bar. The others cover it. */
+export const TABS = ['Home', 'Exams', 'Progress', 'Settings'] as const;
+
+export function isTab(name: string | undefined): boolean {
+  return TABS.some((tab) => tab === name);
+}

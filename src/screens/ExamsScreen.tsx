@@ -25,8 +25,23 @@ export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
   const matches = searchExams(EXAMS, query);
   const found = matches?.length
     ? `${countText(matches.length, 'exam')} found`
-    : 'No exam matches that. Try part of its name, like “bio”.';
-  const rowFor = (exam: Exam): ReactNode => <ExamRow key={exam.id} exam={exam} onPick={pick} />;
+    : `No exam matches that among the ${EXAMS.length} here. Try part of its name, like “bio”.`;
+  // One flat list, so that a search reorders rows and redraws none.
+  const rows =
+    matches?.map((exam) => <ExamRow key={exam.id} exam={exam} onPick={pick} />) ??
+    shelveExams(EXAMS, examPrefs).flatMap(({ title, exams, isRecent }) => [
+      <Heading key={title} of='group' style={styles.shelf}>
+        {title}
+      </Heading>,
+      ...exams.map((exam) => (
+        <ExamRow
+          key={isRecent ? title + exam.id : exam.id}
+          exam={exam}
+          isRecent={isRecent}
+          onPick={pick}
+        />
+      ))
+    ]);
   return (
     <Screen title='Exams'>
       <View style={styles.search}>
@@ -50,16 +65,7 @@ export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
           )}
         </Announced>
       </View>
-      <ScreenBody>
-        {/* One flat list, so that a search reorders rows and redraws none. */}
-        {matches?.map(rowFor) ??
-          shelveExams(EXAMS, examPrefs).flatMap(({ title, exams }) => [
-            <View key={title} style={styles.shelf}>
-              <Heading of='group'>{title}</Heading>
-            </View>,
-            ...exams.map(rowFor)
-          ])}
-      </ScreenBody>
+      <ScreenBody>{rows}</ScreenBody>
     </Screen>
   );
 }

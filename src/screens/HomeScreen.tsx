@@ -1,22 +1,25 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { StorageNotices } from '../components/home/StorageNotices';
 import { StreakRow } from '../components/home/StreakRow';
 import { UsedExams } from '../components/home/UsedExams';
 import { SavedScoreCard } from '../components/score/SavedScoreCard';
+import { Footer } from '../components/shell/Footer';
+import { StorageNotices } from '../components/shell/StorageNotices';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen, ScreenBody } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { examWithId } from '../data/catalog';
 import { useToday } from '../hooks/useToday';
-import { DISCLAIMER, TRADEMARK_NOTICE } from '../lib/wording';
+import { shownLabel } from '../lib/labels';
+import { DISCLAIMER, dotted, TRADEMARK_NOTICE } from '../lib/wording';
 import type { ScreenProps } from '../navigation/types';
 import { useSavedTests } from '../store/savedTests';
 import { space } from '../theme/tokens';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const tests = useSavedTests((state) => state.tests);
+  const hasReadFailed = useSavedTests((state) => state.hasReadFailed);
   const today = useToday();
   const latest = tests.at(-1);
   const pickExam = (): void => navigation.navigate('Exams');
@@ -29,9 +32,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
             <SavedScoreCard
               testID='latest-test'
               test={latest}
-              caption={['Latest', examWithId(latest.examId).name, latest.label]
-                .filter(Boolean)
-                .join(' · ')}
+              caption={dotted('Latest', examWithId(latest.examId).name, shownLabel(latest.label))}
               onPress={() => navigation.navigate('TestDetail', { id: latest.id })}
             />
             <StreakRow tests={tests} today={today} />
@@ -40,16 +41,17 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
               today={today}
               onOpen={(examId) => navigation.navigate('Progress', { examId })}
             />
-            <Button title='New practice test' onPress={pickExam} />
           </>
         ) : (
-          <EmptyState
-            icon='trend'
-            title='No practice tests yet'
-            detail='Slide in a practice result for any of 23 AP® exams. See your likely score, and what would raise it.'
-            action='Pick an exam'
-            onAction={pickExam}
-          />
+          !hasReadFailed && (
+            <EmptyState
+              icon='trend'
+              title='No practice tests yet'
+              detail='Slide in a practice result for any of 23 AP® exams. See your likely score, and what would raise it.'
+              action='Pick an exam'
+              onAction={pickExam}
+            />
+          )
         )}
         <Text variant='caption' tone='inkMuted' style={styles.smallPrint}>
           {DISCLAIMER}
@@ -58,6 +60,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           {TRADEMARK_NOTICE}
         </Text>
       </ScreenBody>
+      {(latest || hasReadFailed) && (
+        <Footer isAboveTabs>
+          <Button title='New practice test' onPress={pickExam} />
+        </Footer>
+      )}
     </Screen>
   );
 }

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Choices } from '../components/ui/Choices';
 import { DeleteButton } from '../components/ui/DeleteButton';
-import { Heading } from '../components/ui/Heading';
+import { Group } from '../components/ui/Group';
 import { Screen, ScreenBody } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import type { Settings } from '../data/types';
 import { APP_NAME, DISCLAIMER, FORMAT_YEAR_NOTE, TRADEMARK_NOTICE } from '../lib/wording';
 import { eraseAllData } from '../store/allData';
 import { changeSettings, usePreferences } from '../store/preferences';
-import { reportDeletion, reportFailure } from '../store/toast';
-import { space } from '../theme/tokens';
+import { reportDeletion, reportWrite } from '../store/toast';
 
 const THEMES = [
   { value: 'system', title: 'System' },
@@ -31,16 +29,7 @@ const ABOUT = [
 ];
 
 function change(changes: Partial<Settings>): void {
-  void changeSettings(changes).then(reportFailure);
-}
-
-function Group({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  return (
-    <View style={styles.group}>
-      <Heading of='group'>{title}</Heading>
-      {children}
-    </View>
-  );
+  void changeSettings(changes).then(reportWrite);
 }
 
 export function SettingsScreen(): ReactNode {
@@ -86,7 +75,3 @@ export function SettingsScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { gap: space.sm, marginVertical: space.sm }
-});

@@ -1,25 +1,35 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { SavedPlan } from '../components/plan/SavedPlan';
 import { SavedScoreCard } from '../components/score/SavedScoreCard';
 import { Redirect } from '../components/shell/Redirect';
 import { Button } from '../components/ui/Button';
 import { DeleteButton } from '../components/ui/DeleteButton';
 import { FactList } from '../components/ui/FactList';
+import { Heading } from '../components/ui/Heading';
+import { Notice } from '../components/ui/Notice';
 import { ScreenBody } from '../components/ui/Screen';
+import { useShieldLastTap } from '../components/ui/TapShield';
 import { Text } from '../components/ui/Text';
 import { TitleBar } from '../components/ui/TitleBar';
 import { examWithId } from '../data/catalog';
 import type { PracticeTest } from '../data/types';
 import { useExits } from '../hooks/useExits';
-import { fitsFormat, savedInputs } from '../lib/records';
-import { formatYearText } from '../lib/wording';
+import { dayText } from '../lib/dates';
+import { shownLabel } from '../lib/labels';
+import { yearText } from '../lib/paperWording';
+import { bareInputs, blankKind, formatOfTest } from '../lib/records';
+import { blankText, resultText } from '../lib/testWording';
+import { dotted } from '../lib/wording';
 import type { ScreenProps } from '../navigation/types';
 import { deleteTest, useSavedTests } from '../store/savedTests';
+import { leaveOutBlanks } from '../store/saving';
 import { reportDeletion } from '../store/toast';
 
 export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'>): ReactNode {
   const { close, replace } = useExits();
+  const shieldLastTap = useShieldLastTap();
   // Held while it is being deleted, so that it does not count as a bad link.
   const [deleting, setDeleting] = useState<PracticeTest>();
   const test =
@@ -28,6 +38,8 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
     return <Redirect to='Home' reason="That test wasn't found. It may have been deleted." />;
 
   const exam = examWithId(test.examId);
+  const format = formatOfTest(test);
+  const blank = blankKind(test);
   const remove = async (): Promise<void> => {
     setDeleting(test);
     const outcome = await deleteTest(test.id);
@@ -38,22 +50,41 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
 
   return (
     <SafeAreaView role='main' style={styles.screen}>
-      <TitleBar title={exam.name} onClose={close} />
+      <TitleBar onClose={close}>
+        <Heading of='bar'>{exam.name}</Heading>
+      </TitleBar>
       <ScreenBody>
-        <SavedScoreCard testID='test-detail' test={test} caption={test.label || 'Practice test'} />
-        <FactList facts={savedInputs(test, exam)} />
-        {fitsFormat(test, exam) ? (
-          <Button
-            testID='edit'
-            title='Edit'
-            onPress={() => navigation.navigate('Calculator', { examId: exam.id, edit: test.id })}
+        <SavedScoreCard
+          testID='test-detail'
+          test={test}
+          caption={shownLabel(test.label) || 'Practice test'}
+        />
+        {blank && (
+          <Notice
+            text={`${blankText(blank)}. If it was not done, score the rest as part of the exam.`}
+            action='Leave it out'
+            isCalm
+            onAction={() => {
+              shieldLastTap();
+              void leaveOutBlanks(test);
+            }}
           />
+        )}
+        {format ? (
+          <>
+            <SavedPlan test={test} format={format} />
+            <Button
+              testID='edit'
+              title='Edit'
+              onPress={() => navigation.navigate('Calculator', { examId: exam.id, edit: test.id })}
+            />
+          </>
         ) : (
           <>
+            <FactList facts={bareInputs(test)} />
             <Text variant='strong'>Made with an older format</Text>
             <Text variant='small' tone='inkMuted'>
-              The exam had other sections in {formatYearText(test.formatYear)}, so this test can
-              only be viewed or deleted.
+              {`The exam had other sections in ${yearText(test.formatYear)}, so this test can only be viewed or deleted.`}
             </Text>
           </>
         )}
@@ -61,7 +92,7 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
           testID='delete'
           title='Delete'
           question='Delete this test?'
-          consequence="This can't be undone."
+          consequence={`${dotted(exam.name, shownLabel(test.label), dayText(test.takenOn), resultText(test))}\nThis can't be undone.`}
           onDelete={() => void remove()}
         />
       </ScreenBody>

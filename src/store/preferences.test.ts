@@ -43,17 +43,17 @@ test('unknown exams, fields and values are ignored and written back', async () =
   });
 });
 
-test.each(['readFaults', 'writeFaults'])(
-  'with %s a change is refused and nothing is lost',
-  async (faults) => {
-    const settings = { theme: 'dark', weekStart: 'sun' };
-    install({ settings });
-    await loadPreferences();
-    storage[faults] = [true];
-    expect(await changeSettings({ theme: 'light' })).toBe('failed');
-    expect([usePreferences.getState().settings, storage.parsed('settings')]).toEqual([
-      settings,
-      settings
-    ]);
-  }
-);
+test.each([
+  ['is rolled back if the write is rejected', 'writeFaults', 'dark'],
+  ['holds in memory if storage cannot even be read', 'readFaults', 'light']
+])('a change %s, and nothing stored is lost', async (_, faults, theme) => {
+  const settings = { theme: 'dark', weekStart: 'sun' };
+  install({ settings });
+  await loadPreferences();
+  storage[faults] = [true];
+  expect(await changeSettings({ theme: 'light' })).toBe('failed');
+  expect([usePreferences.getState().settings, storage.parsed('settings')]).toEqual([
+    { ...settings, theme },
+    settings
+  ]);
+});

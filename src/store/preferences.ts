@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import type { ExamPref, Goal, Settings } from '../data/types';
-import { DEFAULT_GOAL } from '../lib/plan';
+import type { ExamPref, Goal, PlanRoute, Settings } from '../data/types';
+import { DEFAULT_GOAL, DEFAULT_ROUTE } from '../lib/plan';
 import {
   objectOrEmpty,
   parseJson,
@@ -27,6 +27,17 @@ export function useGoal(examId: string): Goal {
   );
 }
 
+export function usePlanRoute(): PlanRoute {
+  return usePreferences(({ settings }) => settings.planRoute ?? DEFAULT_ROUTE);
+}
+
+function shown(key: Key): JsonObject {
+  const { settings, examPrefs } = usePreferences.getState();
+  return key === 'settings'
+    ? settings
+    : Object.fromEntries(examPrefs.map((pref) => [pref.examId, pref]));
+}
+
 function show(key: Key, stored: JsonObject): void {
   usePreferences.setState(
     key === 'settings' ? { settings: settingsFrom(stored) } : { examPrefs: prefsFrom(stored) }
@@ -42,7 +53,11 @@ async function reread(device: Device, key: Key): Promise<JsonObject> {
 /** Merges into what is stored, so that fields this release does not know are kept. */
 function merge(key: Key, changesTo: (stored: JsonObject) => JsonObject): Promise<Outcome> {
   return enqueue(async (device) => {
-    const stored = await reread(device, key);
+    const stored = await reread(device, key).catch((error: unknown) => {
+      // Where storage is blocked there is nothing to roll back to, so the choice holds in memory.
+      show(key, { ...shown(key), ...changesTo(shown(key)) });
+      throw error;
+    });
     const merged = { ...stored, ...changesTo(stored) };
     await device.write(key, JSON.stringify(merged));
     show(key, merged);

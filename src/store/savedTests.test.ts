@@ -10,6 +10,7 @@ import {
   updateTest,
   useSavedTests
 } from './savedTests';
+import { reportDeletion, useToast } from './toast';
 
 const [first, second, third] = [10, 20, 30].map((correct) => savedTest('biology', [correct]));
 const shown = () => useSavedTests.getState();
@@ -77,7 +78,9 @@ test('bad and unknown records are hidden, future ones shown, and all are written
     { ...first, id: 'c', composite: '55' },
     { ...first, id: 'd', raw: { mc: 1.5 } },
     { ...first, id: 'e', scoreLow: 4, scoreHigh: 2 },
-    { ...first, id: 'f', label: {} }
+    { ...first, id: 'f', label: {} },
+    { ...first, id: 'g', paper: { questions: 0 } },
+    { ...first, id: 'h', paper: { worksheet: { total: 100, cutoffs: [40, 30, 50, 60] } } }
   ];
   const future = { ...second, takenOn: '2099-01-01', mood: 'calm' };
   install({ tests: [...hidden, future] });
@@ -85,12 +88,9 @@ test('bad and unknown records are hidden, future ones shown, and all are written
   expect(shown().tests).toEqual([future]);
 
   await addTest(third);
-  await updateTest(future.id, { raw: { mc: 21 }, label: 'AB' }, [future.updatedAt]);
+  await updateTest({ ...future, label: 'AB' }, [future.updatedAt]);
   await deleteTest(third.id);
-  expect(storage.parsed('tests')).toEqual([
-    ...hidden,
-    { ...future, raw: { ...future.raw, mc: 21 }, label: 'AB' }
-  ]);
+  expect(storage.parsed('tests')).toEqual([...hidden, { ...future, label: 'AB' }]);
 });
 
 test('a save before loading has finished keeps the history', async () => {
@@ -102,7 +102,7 @@ test('a save before loading has finished keeps the history', async () => {
 
 test.each([
   ['save', () => addTest(second)],
-  ['edit', () => updateTest(first.id, { label: 'AB' }, [first.updatedAt])],
+  ['edit', () => updateTest({ ...first, label: 'AB' }, [first.updatedAt])],
   ['delete', () => deleteTest(first.id)],
   ['erase', eraseAllData]
 ])('a rejected %s leaves the screen and storage as they were', async (_, change) => {
@@ -123,7 +123,7 @@ test('an edit does not bring back a test that was deleted elsewhere', async () =
   install({ tests: [first] });
   await loadAllData();
   storage.values.set('tests', '[]');
-  expect(await updateTest(first.id, { label: 'AB' }, [first.updatedAt])).toBe('gone');
+  expect(await updateTest({ ...first, label: 'AB' }, [first.updatedAt])).toBe('gone');
   expect([shown().tests, storage.parsed('tests')]).toEqual([[], []]);
 });
 
@@ -132,7 +132,7 @@ test('an edit does not overwrite one made elsewhere', async () => {
   await loadAllData();
   const elsewhere = { ...first, label: 'theirs', updatedAt: first.updatedAt + 1 };
   storage.values.set('tests', JSON.stringify([elsewhere]));
-  expect(await updateTest(first.id, { label: 'ours' }, [first.updatedAt])).toBe('changed');
+  expect(await updateTest({ ...first, label: 'ours' }, [first.updatedAt])).toBe('changed');
   expect([shown().tests, storage.parsed('tests')]).toEqual([[elsewhere], [elsewhere]]);
 });
 
@@ -145,7 +145,7 @@ test('the size limit counts UTF-8 bytes and refuses only new tests', async () =>
   expect(await addTest(second)).toBe('done');
   expect(Buffer.byteLength(storage.values.get('tests'))).toBe(1_800_000);
   expect(await addTest(third)).toBe('full');
-  expect(await updateTest(first.id, { label: 'longer than it was' }, [first.updatedAt])).toBe(
+  expect(await updateTest({ ...first, label: 'longer than it was' }, [first.updatedAt])).toBe(
     'done'
   );
   expect(await deleteTest(first.id)).toBe('done');
@@ -164,4 +164,13 @@ test('erasing removes every key of the app and no other', async () => {
   expect(await eraseAllData()).toBe('done');
   expect([...storage.values.keys()]).toEqual(['neighbour']);
   expect(shown().tests).toEqual([]);
+});
+
+test('an erase that fails after the tests have gone says so', async () => {
+  install({ tests: [first], settings: {} });
+  storage.writeFaults = [false, false, true];
+  reportDeletion(await eraseAllData(), 'All data deleted');
+  expect(useToast.getState().message.text).toBe(
+    'Your tests were deleted, but not all goals and settings. Try again.'
+  );
 });

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 import type { PracticeTest } from '../data/types';
 import { inDateOrder } from '../lib/history';
-import { editedTest, type TestResult } from '../lib/records';
 import { isTest, parseJson } from './shapes';
 import { enqueue, type Device, type Outcome } from './storage';
 
@@ -26,6 +25,10 @@ export const useSavedTests = create<SavedTests>(() => ({
   hasReadFailed: false,
   hasSetAside: false
 }));
+
+export function findTest(id: string): PracticeTest | undefined {
+  return useSavedTests.getState().tests.find((test) => test.id === id);
+}
 
 function show(text: string | null, records: readonly unknown[]): void {
   const checked = new Set<unknown>(useSavedTests.getState().tests);
@@ -85,18 +88,17 @@ export function addTest(test: PracticeTest): Promise<Outcome> {
 
 /** Refuses to overwrite a version of the test that the editor has not seen. */
 export function updateTest(
-  id: string,
-  result: TestResult,
+  changed: PracticeTest,
   knownVersions: readonly number[]
 ): Promise<Outcome> {
   return enqueue(async (device) => {
     const { records, tests } = await reread(device);
-    const test = tests.find((candidate) => candidate.id === id);
+    const test = tests.find((candidate) => candidate.id === changed.id);
     if (!test) return 'gone';
     if (!knownVersions.includes(test.updatedAt)) return 'changed';
     return write(
       device,
-      records.map((record) => (record === test ? editedTest(test, result) : record))
+      records.map((record) => (record === test ? changed : record))
     );
   });
 }

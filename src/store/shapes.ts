@@ -1,12 +1,36 @@
 import * as v from 'valibot';
+import { FORMAT_YEARS } from '../data/builders';
 import { EXAMS, findExam } from '../data/catalog';
 import type { ExamPref, PracticeTest, Settings } from '../data/types';
 import { isDay } from '../lib/dates';
+import { PAPER_LIMITS } from '../lib/paper';
 import { DEFAULT_GOAL, GOALS } from '../lib/plan';
 
 export type JsonObject = Record<string, unknown>;
 
 const ScoreShape = v.picklist([1, 2, 3, 4, 5]);
+
+const wholeNumberIn = ([least, most]: readonly [number, number]): v.GenericSchema<number> =>
+  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
+
+const CutoffShape = wholeNumberIn([1, PAPER_LIMITS.worksheetTotal[1]]);
+
+const PaperShape = v.object({
+  questions: v.optional(wholeNumberIn(PAPER_LIMITS.questions)),
+  freeResponsePoints: v.optional(wholeNumberIn(PAPER_LIMITS.freeResponsePoints)),
+  leftOut: v.optional(v.array(v.string())),
+  worksheet: v.optional(
+    v.pipe(
+      v.object({
+        total: wholeNumberIn(PAPER_LIMITS.worksheetTotal),
+        cutoffs: v.strictTuple([CutoffShape, CutoffShape, CutoffShape, CutoffShape])
+      }),
+      v.check(
+        ({ total, cutoffs: [s2, s3, s4, s5] }) => s2 < s3 && s3 < s4 && s4 < s5 && s5 <= total
+      )
+    )
+  )
+});
 
 const TestShape = v.object({
   id: v.pipe(v.string(), v.nonEmpty()),
@@ -21,18 +45,21 @@ const TestShape = v.object({
   scoreLow: ScoreShape,
   scoreHigh: ScoreShape,
   formatYear: v.string(),
+  paper: v.optional(PaperShape),
   createdAt: v.number(),
   updatedAt: v.number()
 });
 
 const PrefShape = v.object({
   goal: v.fallback(v.picklist(GOALS), DEFAULT_GOAL),
-  lastOpenedAt: v.fallback(v.number(), 0)
+  lastOpenedAt: v.fallback(v.number(), 0),
+  formatYear: v.fallback(v.optional(v.picklist(FORMAT_YEARS)), undefined)
 });
 
 const SettingsShape = v.object({
   theme: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
-  weekStart: v.fallback(v.picklist(['mon', 'sun']), 'mon')
+  weekStart: v.fallback(v.picklist(['mon', 'sun']), 'mon'),
+  planRoute: v.fallback(v.optional(v.picklist(['fewest', 'balanced'])), undefined)
 });
 
 const JsonText = v.pipe(v.string(), v.parseJson());

@@ -4,7 +4,7 @@ import { savedTest } from '../../testing/papers';
 import { install, restart } from '../../testing/restart';
 import { eraseAllData, loadAllData } from './allData';
 import { changeExamPref, usePreferences } from './preferences';
-import { addTest, deleteTest, updateTest, useSavedTests } from './savedTests';
+import { addTest, deleteTest, findTest, updateTest, useSavedTests } from './savedTests';
 
 const FOREIGN = { id: 'from a later release', examId: 'latin' };
 
@@ -18,8 +18,7 @@ const OPERATIONS = {
     const changed = (test) => (test.id === id ? { ...test, label: `L${pick}` } : test);
     return [
       updateTest(
-        id,
-        { label: `L${pick}` },
+        { ...findTest(id), id, label: `L${pick}` },
         useSavedTests.getState().tests.map(({ updatedAt }) => updatedAt)
       ),
       (model) => (model.tests = model.tests.map(changed))
@@ -50,10 +49,11 @@ const anyRound = fc.record({
   then: fc.constantFrom('stay', 'stay', 'stay', 'restart', 'erase')
 });
 
-function expectAgreement(model) {
+function expectAgreement(model, hadReadFaults) {
   expect(storage.parsed('tests') ?? []).toEqual([...model.foreign, ...model.tests]);
   expect(storage.parsed('examPrefs')?.biology.goal).toBe(model.goal);
-  expect(usePreferences.getState().examPrefs[0]?.goal).toBe(model.goal);
+  // A goal chosen while storage cannot be read holds in memory.
+  if (!hadReadFaults) expect(usePreferences.getState().examPrefs[0]?.goal).toBe(model.goal);
   expect(useSavedTests.getState().tests).toEqual(model.tests);
 }
 
@@ -63,7 +63,9 @@ test('every confirmed change is stored, no refused one is, and the screen agrees
     fc.asyncProperty(fc.array(anyRound, { maxLength: 10 }), async (rounds) => {
       install({ tests: [FOREIGN] });
       let model = { foreign: [FOREIGN], tests: [], goal: undefined };
+      let hadReadFaults = false;
       for (const { operations, readFaults, writeFaults, then } of rounds) {
+        hadReadFaults ||= readFaults.includes(true);
         Object.assign(storage, { readFaults: [...readFaults], writeFaults: [...writeFaults] });
         const started = operations.map(([name, pick]) =>
           OPERATIONS[name](model.tests[pick % model.tests.length]?.id, pick)
@@ -73,10 +75,11 @@ test('every confirmed change is stored, no refused one is, and the screen agrees
           outcomesSeen.add(outcome);
           if (outcome === 'done') confirm(model);
         }
-        expectAgreement(model);
+        expectAgreement(model, hadReadFaults);
 
         if (then === 'restart') {
           storage.readFaults = [];
+          hadReadFaults = false;
           restart();
           await loadAllData();
         } else if (then === 'erase') {
@@ -86,7 +89,7 @@ test('every confirmed change is stored, no refused one is, and the screen agrees
             model = { ...model, foreign: [], tests: [] };
           if (isErased) model.goal = undefined;
         }
-        expectAgreement(model);
+        expectAgreement(model, hadReadFaults);
       }
     })
   );

@@ -1,28 +1,40 @@
 import { create } from 'zustand';
 import type { Outcome } from './storage';
 
-type ToastMessage = { id: number; text: string; isError: boolean };
+export type Offer = { title: string; accept: () => void };
+
+type ToastMessage = { id: number; text: string; isError?: boolean; offer?: Offer };
 
 const NEWS_MS = 4000;
-const ERROR_MS = 8000;
+/** For a message that asks something of the reader. */
+const LONG_MS = 8000;
 
-export const useToast = create<{ message: ToastMessage | null }>(() => ({ message: null }));
+export const useToast = create<{
+  message: ToastMessage | null;
+  /** The height of the pinned footer that the toast must clear, if the screen has one. */
+  floor?: number;
+}>(() => ({ message: null, floor: undefined }));
 
 let lastId = 0;
 
 export function showToast(
   text: string,
-  { isError }: { isError: boolean } = { isError: false }
+  extras: Pick<ToastMessage, 'isError' | 'offer'> = {}
 ): void {
   lastId += 1;
-  useToast.setState({ message: { id: lastId, text, isError } });
+  useToast.setState({ message: { id: lastId, text, ...extras } });
+}
+
+export function hideToastIf(isOutdated: (message: ToastMessage) => unknown): void {
+  const { message } = useToast.getState();
+  if (message && isOutdated(message)) useToast.setState({ message: null });
 }
 
 /** Hides the message once it has had time to be read. Returns a way to call that off. */
-export function hideToastLater({ isError }: ToastMessage): () => void {
+export function hideToastLater({ id, isError, offer }: ToastMessage): () => void {
   const timer = setTimeout(
-    () => useToast.setState({ message: null }),
-    isError ? ERROR_MS : NEWS_MS
+    () => hideToastIf((shown) => shown.id === id),
+    isError || offer ? LONG_MS : NEWS_MS
   );
   return () => clearTimeout(timer);
 }
@@ -34,12 +46,17 @@ const FAILURES = {
   changed: "Couldn't save: this test was changed in another tab. Close it and edit it again."
 } as const;
 
-/** Says why a write did not happen, and nothing if it did. */
-export function reportFailure(outcome: Outcome): void {
-  if (outcome !== 'done') showToast(FAILURES[outcome], { isError: true });
+/** Says why a write did not happen. One that did takes back any such message. */
+export function reportWrite(outcome: Outcome): void {
+  if (outcome === 'done') hideToastIf(({ isError }) => isError);
+  else showToast(FAILURES[outcome], { isError: true });
 }
 
-export function reportDeletion(outcome: Outcome, doneText: string): void {
+export function reportDeletion(outcome: Outcome | 'partly', doneText: string): void {
   if (outcome === 'done') showToast(doneText);
+  else if (outcome === 'partly')
+    showToast('Your tests were deleted, but not all goals and settings. Try again.', {
+      isError: true
+    });
   else showToast("Couldn't delete, try again", { isError: true });
 }

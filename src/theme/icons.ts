@@ -1,6 +1,8 @@
 // One by one: importing from the package root bundles every icon.
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -39,6 +41,8 @@ export const ICONS = {
   plus: Plus,
   right: ChevronRight,
   sigma: Sigma,
+  swap: ArrowLeftRight,
+  tick: Check,
   trash: Trash,
   trend: TrendingUp,
   up: ChevronUp,

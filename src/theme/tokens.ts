@@ -7,6 +7,7 @@ export const size = {
   touch: 44,
   button: 52,
   thumb: 24,
+  tabBar: 60,
   /** The widest the app grows; past it, the app is a centred column. */
   column: 430
 } as const;

@@ -1,135 +1,111 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDraftStore } from '../../hooks/useDraft';
-import { useFieldOrder } from '../../hooks/useFieldOrder';
+import { useDraft } from '../../hooks/useDraft';
+import { useKeptInView } from '../../hooks/useKeptInView';
 import { useRoom } from '../../hooks/useRoom';
-import { touch } from '../../lib/draft';
-import { themedStyles } from '../../theme/theming';
+import { taskOf } from '../../lib/format';
 import { space } from '../../theme/tokens';
-import { GoalChips } from '../plan/GoalChips';
-import { PlanPanel } from '../plan/PlanPanel';
+import { PaperTitle } from '../paper/PaperTitle';
+import { YearChoice } from '../paper/YearChoice';
+import { Footer } from '../shell/Footer';
 import { Disclosure } from '../ui/Disclosure';
-import { Heading } from '../ui/Heading';
-import { Text } from '../ui/Text';
 import { TitleBar } from '../ui/TitleBar';
+import { DraftGoal } from './DraftGoal';
 import { LabelAndDate } from './LabelAndDate';
+import { LivePlan } from './LivePlan';
 import { LiveOutlookCard, LiveScoreCard } from './LiveScoreCard';
 import { RESET_WIDTH, ResetButton } from './ResetButton';
-import { SaveButton } from './SaveButton';
+import { SaveButtons } from './SaveButtons';
 import { SectionRow } from './SectionRow';
+import { useRowFields } from './useRowFields';
 import { Workings } from './Workings';
 
-type Props = { onClose: () => void };
+type Props = { onClose: () => void; onSaved?: () => void };
 
-/** Decides what is pinned and what scrolls. It follows no value of the draft itself. */
-export function Calculator({ onClose }: Props): ReactNode {
-  const styles = useStyles();
-  const store = useDraftStore();
-  const { exam, format, original } = store.getState();
-  const insets = useSafeAreaInsets();
+/** Decides what is pinned and what scrolls. Of the draft it follows only the format. */
+export function Calculator({ onClose, onSaved }: Props): ReactNode {
+  const format = useDraft((draft) => draft.format);
+  const { top } = useSafeAreaInsets();
   const room = useRoom();
-  const order = useFieldOrder();
+  const view = useKeptInView();
+  const fields = useRowFields(view);
   const saveButton = useRef<View>(null);
   const [chosenPlanState, setChosenPlanState] = useState<boolean>();
 
-  const { isTight, isMinimal, isNarrow } = room;
-  const title = original ? `Edit · ${exam.name}` : exam.name;
+  const { isTight, isMinimal, isCramped, isNarrow } = room;
+  const margins = isNarrow ? styles.thinMargins : styles.margins;
   const isPlanOpen = chosenPlanState ?? (isTight || !room.isCompact);
-  const plan = (
-    <PlanPanel
-      exam={exam}
-      format={format}
-      isOpen={isPlanOpen}
-      onToggle={() => setChosenPlanState(!isPlanOpen)}
-    />
+  const plan = <LivePlan isOpen={isPlanOpen} onToggle={() => setChosenPlanState(!isPlanOpen)} />;
+  const titleBar = (
+    <TitleBar onClose={onClose} trailingSpace={RESET_WIDTH * room.fontScale}>
+      {!isNarrow && <PaperTitle />}
+    </TitleBar>
   );
-  const goals = <GoalChips examId={exam.id} onChoose={() => store.setState(touch)} />;
+  const save = <SaveButtons ref={saveButton} fields={fields} onSaved={onSaved} />;
+  const reset = (
+    <ResetButton top={isCramped ? 0 : top} fields={fields} onReset={view.scrollToTop} />
+  );
 
   return (
-    <View role='main' style={[styles.screen, { paddingTop: insets.top }]}>
-      <TitleBar
-        title={isNarrow ? undefined : title}
-        onClose={onClose}
-        trailingSpace={RESET_WIDTH * room.fontScale}
-      />
-      <View style={isNarrow ? styles.thinMargins : styles.margins}>
-        <LiveScoreCard table={format.table} room={room} />
+    <View role='main' style={[styles.screen, { paddingTop: top }]}>
+      {!isCramped && titleBar}
+      <View style={margins}>
+        <LiveScoreCard format={format} room={room} />
       </View>
-      <ScrollView
-        {...order.scrollerProps}
-        testID='rows'
-        keyboardShouldPersistTaps='handled'
-        style={styles.screen}
-      >
-        <View
-          {...order.contentProps}
-          style={[styles.rows, isNarrow ? styles.thinMargins : styles.margins]}
-        >
-          {isNarrow && <Heading of='bar'>{title}</Heading>}
-          {exam.notice ? (
-            <Text variant='caption' tone='inkMuted' style={styles.note}>
-              May 2027 exam differs: {exam.notice}
-            </Text>
-          ) : null}
-          {format.sections.map((section, place) => (
-            <SectionRow
-              key={section.id}
-              section={section}
-              place={place}
-              order={order}
+      <ScrollView {...view.scrollerProps} testID='rows' style={styles.screen}>
+        <View {...view.contentProps}>
+          {isCramped && titleBar}
+          <View style={[styles.rows, margins]}>
+            {isNarrow && <PaperTitle />}
+            <YearChoice />
+            {format.sections.map((section) => (
+              <SectionRow
+                key={taskOf(section)}
+                section={section}
+                fields={fields}
+                isNarrow={isNarrow}
+              />
+            ))}
+            <LabelAndDate
+              fields={fields}
               isNarrow={isNarrow}
+              onDone={() => saveButton.current?.focus()}
             />
-          ))}
-          <LabelAndDate
-            place={format.sections.length}
-            order={order}
-            isNarrow={isNarrow}
-            onDone={() => saveButton.current?.focus()}
-          />
-          {isTight && (
-            <View style={styles.unpinned}>
-              {isMinimal && <LiveOutlookCard table={format.table} />}
-              {goals}
-              {plan}
-            </View>
-          )}
-          <Disclosure title='How this is worked out'>
-            <Workings exam={exam} format={format} />
-          </Disclosure>
+            {isTight && (
+              <View style={styles.unpinned}>
+                {isCramped && save}
+                {isMinimal && <LiveOutlookCard table={format.table} />}
+                <DraftGoal />
+                {plan}
+              </View>
+            )}
+            <Disclosure title='How this is worked out'>
+              <Workings />
+            </Disclosure>
+          </View>
+          {isCramped && reset}
         </View>
       </ScrollView>
-      <View
-        style={[
-          styles.footer,
-          styles.margins,
-          { paddingBottom: space.sm + (room.hasKeyboard ? 0 : insets.bottom) }
-        ]}
-      >
-        {!isTight && plan}
-        <View style={styles.actions}>
-          {!isTight && goals}
-          <SaveButton ref={saveButton} />
-        </View>
-      </View>
-      <ResetButton order={order} />
+      {!isCramped && (
+        <Footer>
+          {!isTight && plan}
+          <View style={styles.actions}>
+            {!isTight && <DraftGoal isBesideSave />}
+            {save}
+          </View>
+        </Footer>
+      )}
+      {!isCramped && reset}
     </View>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   screen: { flex: 1 },
   margins: { paddingHorizontal: space.lg },
   thinMargins: { paddingHorizontal: space.sm },
   rows: { paddingTop: space.sm },
-  note: { marginBottom: space.sm },
   unpinned: { gap: space.md, marginTop: space.lg },
-  footer: {
-    gap: space.xs,
-    paddingTop: space.sm,
-    borderTopWidth: 1,
-    borderColor: palette.hairline,
-    backgroundColor: palette.panel
-  },
   actions: { flexDirection: 'row', gap: space.sm }
-}));
+});

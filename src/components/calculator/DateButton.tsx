@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { useToday } from '../../hooks/useToday';
 import { briefDayText } from '../../lib/dates';
-import { dayTaken, setDay } from '../../lib/draft';
+import { dayTaken } from '../../lib/draft';
 import { corner, size } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -36,7 +36,7 @@ export function DateButton(): ReactNode {
             chosen={day}
             today={today}
             onChoose={(picked) => {
-              store.setState((draft) => setDay(draft, picked));
+              store.setState({ takenOn: picked });
               close();
             }}
           />

@@ -1,35 +1,37 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
-import type { FieldOrder } from '../../hooks/useFieldOrder';
-import { setLabel } from '../../lib/draft';
-import { MAX_LABEL_LENGTH } from '../../lib/typing';
+import { isLabelTooLong } from '../../lib/draft';
+import { MAX_LABEL_LENGTH } from '../../lib/labels';
 import { space } from '../../theme/tokens';
 import { Announced } from '../ui/Announced';
 import { Field } from '../ui/Field';
 import { Text } from '../ui/Text';
 import { DateButton } from './DateButton';
+import { LABEL_FIELD, type RowFields } from './useRowFields';
 
-type Props = { place: number; order: FieldOrder; isNarrow: boolean; onDone: () => void };
+type Props = { fields: RowFields; isNarrow: boolean; onDone: () => void };
 
-const CLIPPED_NOTE = `A label holds up to ${MAX_LABEL_LENGTH} characters`;
+const CLIPPED_NOTE = `A label holds up to ${MAX_LABEL_LENGTH} characters. The rest is left off.`;
 
-export function LabelAndDate({ place, order, isNarrow, onDone }: Props): ReactNode {
+export function LabelAndDate({ fields, isNarrow, onDone }: Props): ReactNode {
   const store = useDraftStore();
-  const label = useDraft(({ paper }) => paper.label);
-  const note = useDraft(({ isLabelClipped }) => (isLabelClipped ? CLIPPED_NOTE : ''));
+  const label = useDraft((draft) => draft.label);
+  // A date is wider than "Today".
+  const hasDate = useDraft(({ takenOn }) => takenOn !== null);
+  const note = useDraft((draft) => (isLabelTooLong(draft) ? CLIPPED_NOTE : ''));
   return (
     <View>
       <View style={[styles.fields, !isNarrow && styles.sideBySide]}>
         <Field
-          ref={order.fieldRef(place)}
+          ref={fields.refFor(LABEL_FIELD)}
           testID='label'
           aria-label='Label (optional)'
-          placeholder={isNarrow ? 'Label' : 'Label (optional)'}
+          placeholder={isNarrow || hasDate ? 'Label' : 'Label (optional)'}
           enterKeyHint='done'
           value={label}
-          onFocus={order.reveal}
-          onChangeText={(text) => store.setState((draft) => setLabel(draft, text))}
+          onFocus={() => fields.reveal(LABEL_FIELD)}
+          onChangeText={(text) => store.setState({ label: text })}
           onSubmitEditing={onDone}
           style={!isNarrow && styles.label}
         />

@@ -1,26 +1,48 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import type { CutoffTable, Score } from '../../data/types';
-import { useDraft, useLive } from '../../hooks/useDraft';
+import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
+import type { CutoffTable, Format, Prediction } from '../../data/types';
+import { useDraft } from '../../hooks/useDraft';
 import type { Room } from '../../hooks/useRoom';
-import { predictionOf } from '../../lib/forecast';
+import type { Draft } from '../../lib/draft';
+import { REST_ASSUMED } from '../../lib/paperWording';
+import { pointsOf, predict } from '../../lib/score';
 import { closeCallText, nextScoreText, percentText, scoreText } from '../../lib/wording';
+import { typeScale } from '../../theme/tokens';
 import { LeadCard } from '../score/LeadCard';
 import { ScoreHeadline } from '../score/ScoreHeadline';
 import { ScoreNumerals } from '../score/ScoreNumerals';
-import { ScoreScale } from '../score/ScoreScale';
+import { ScaleMarker, ScoreScale } from '../score/ScoreScale';
 import { Announced } from '../ui/Announced';
 import { SteadyBox } from '../ui/SteadyBox';
 import { Text } from '../ui/Text';
-import { LiveLine, LiveText } from './LiveLine';
 
-type Props = { table: CutoffTable };
+const predictionOf = ({ format, raw }: Draft): Prediction => predict(format, raw);
+const composite = (draft: Draft): string => percentText(predictionOf(draft).composite);
+const closeCall = ({ format, raw }: Draft): string =>
+  closeCallText(format.table, pointsOf(format, raw));
+const nextScore = ({ format, raw }: Draft): string =>
+  nextScoreText(format.table, pointsOf(format, raw));
 
-function useScores(): { scoreLow: Score; scoreHigh: Score } {
+function useScores(): Omit<Prediction, 'composite'> {
   return {
     scoreLow: useDraft((draft) => predictionOf(draft).scoreLow),
     scoreHigh: useDraft((draft) => predictionOf(draft).scoreHigh)
   };
+}
+
+type WordsProps = {
+  words: (draft: Draft) => string;
+  variant?: 'small' | 'strong' | 'figure';
+  testID?: string;
+  style?: StyleProp<TextStyle>;
+};
+
+function LiveWords({ words, variant = 'small', ...rest }: WordsProps): ReactNode {
+  return (
+    <Text {...rest} variant={variant} tone='onAccent' tabular={variant !== 'small'}>
+      {useDraft(words)}
+    </Text>
+  );
 }
 
 function LiveNumerals({ isCompact }: { isCompact: boolean }): ReactNode {
@@ -32,33 +54,48 @@ function LiveNumerals({ isCompact }: { isCompact: boolean }): ReactNode {
   );
 }
 
-function LiveScale({ table }: Props): ReactNode {
-  const composite = useLive((draft) => predictionOf(draft).composite);
-  return <ScoreScale table={table} {...useScores()} composite={composite} />;
+function LiveMarker(): ReactNode {
+  return <ScaleMarker composite={useDraft((draft) => predictionOf(draft).composite)} />;
 }
 
-export function LiveScoreCard({ table, room }: Props & { room: Room }): ReactNode {
+function LiveScale({ table }: { table: CutoffTable }): ReactNode {
+  return (
+    <ScoreScale table={table} {...useScores()}>
+      <LiveMarker />
+    </ScoreScale>
+  );
+}
+
+export function LiveScoreCard({ format, room }: { format: Format; room: Room }): ReactNode {
   const { isCompact, isMinimal, isNarrow } = room;
+  // A line keeps its space while it is empty.
+  const line = { height: Math.ceil(typeScale.sm.lineHeight * room.fontScale) };
   return (
     <LeadCard isCompact={isCompact}>
-      <ScoreHeadline score={<LiveNumerals isCompact={isCompact} />}>
-        <LiveLine
+      {format.leftOut.length > 0 && (
+        <Text variant='smallStrong' tone='onAccent'>
+          {REST_ASSUMED}
+        </Text>
+      )}
+      <ScoreHeadline score={<LiveNumerals isCompact={isCompact} />} isNarrow={isNarrow}>
+        <LiveWords
           testID='composite'
           variant={isNarrow ? 'small' : isCompact ? 'strong' : 'figure'}
-          words={({ composite }) => percentText(composite)}
+          words={composite}
           style={styles.right}
         />
         {!isMinimal && (
-          <LiveLine words={(prediction) => closeCallText(table, prediction)} style={styles.right} />
+          <View style={line}>
+            <LiveWords words={closeCall} style={styles.right} />
+          </View>
         )}
       </ScoreHeadline>
       {!isMinimal && (
         <>
-          <LiveScale table={table} />
-          <LiveLine
-            testID='next-score'
-            words={({ composite }) => nextScoreText(table, composite)}
-          />
+          <LiveScale table={format.table} />
+          <View style={line}>
+            <LiveWords testID='next-score' words={nextScore} />
+          </View>
         </>
       )}
     </LeadCard>
@@ -66,19 +103,14 @@ export function LiveScoreCard({ table, room }: Props & { room: Room }): ReactNod
 }
 
 /** What a minimal score card has no room for. It scrolls with the rows. */
-export function LiveOutlookCard({ table }: Props): ReactNode {
-  const closeCall = closeCallText(table, {
-    composite: table.cutoffs.s4 / 10,
-    scoreLow: 3,
-    scoreHigh: 4
-  });
-  const longest = `${nextScoreText(table, 0.2)}\n${closeCall}`;
+export function LiveOutlookCard({ table }: { table: CutoffTable }): ReactNode {
+  const longest = `${nextScoreText(table, 2)}\n${closeCallText(table, table.cutoffs.s4)}`;
   return (
     <LeadCard isCompact>
       <LiveScale table={table} />
-      <SteadyBox tallest={<Text variant='small'>{longest}</Text>}>
-        <LiveText testID='next-score' words={({ composite }) => nextScoreText(table, composite)} />
-        <LiveText words={(prediction) => closeCallText(table, prediction)} />
+      <SteadyBox key={longest} tallest={<Text variant='small'>{longest}</Text>}>
+        <LiveWords testID='next-score' words={nextScore} />
+        <LiveWords words={closeCall} />
       </SteadyBox>
     </LeadCard>
   );

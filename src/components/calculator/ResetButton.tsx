@@ -1,43 +1,39 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAfterRedraw } from '../../hooks/useAfterRedraw';
 import { useDraftStore } from '../../hooks/useDraft';
-import type { FieldOrder } from '../../hooks/useFieldOrder';
-import { reset, wasTyped } from '../../lib/draft';
+import { wasTyped } from '../../lib/draft';
+import { resetDraft } from '../../store/saving';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
+import type { RowFields } from './useRowFields';
 
 /** What the title bar leaves free for the button, at normal text size. */
 export const RESET_WIDTH = 76;
 
-type Props = { order: FieldOrder };
+type Props = { top: number; fields: RowFields; onReset: () => void };
 
 /** Drawn in the title bar, but placed last, so that Tab leads from Save to here. */
-export function ResetButton({ order }: Props): ReactNode {
+export function ResetButton({ top, fields, onReset }: Props): ReactNode {
   const store = useDraftStore();
-  const { top } = useSafeAreaInsets();
-  const [typedPapers, setTypedPapers] = useState(0);
-
-  // Whoever typed the last paper will type the next. After the redraw, so the new 0 is selected.
-  useEffect(() => {
-    if (typedPapers > 0) order.focus(0);
-  }, [typedPapers, order]);
-
+  const afterRedraw = useAfterRedraw();
   return (
     <Button
       testID='reset'
       title='Reset'
       look='plain'
-      style={[styles.corner, { marginTop: top }]}
+      style={[styles.corner, { top }]}
       onPress={() => {
-        if (wasTyped(store.getState())) setTypedPapers(typedPapers + 1);
-        store.setState(reset);
-        order.scrollToTop();
+        const [first] = store.getState().format.sections;
+        // Whoever typed the last paper will type the next.
+        if (first && wasTyped(store.getState())) afterRedraw(() => fields.enter(first));
+        resetDraft(store);
+        onReset();
       }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: 0, right: space.xs }
+  corner: { position: 'absolute', right: space.xs }
 });

@@ -14,7 +14,8 @@ export function SectionName({ section, isNarrow }: Props): ReactNode {
   const slip = useDraft(({ typed }) => typed[section.id]?.slip);
   const notes = {
     notWhole: 'Enter a whole number',
-    clamped: `Set to the maximum, ${section.maxRaw}`
+    overMaximum: `Counts as the maximum, ${section.maxRaw}`,
+    accepted: `Set to the maximum, ${section.maxRaw}`
   };
   const note = slip ? notes[slip] : '';
   // A drag clears the note. Its room stays, or the slider would move under the finger.

@@ -1,36 +1,48 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Section } from '../../data/types';
-import { useDraftStore, useLive } from '../../hooks/useDraft';
-import type { FieldOrder } from '../../hooks/useFieldOrder';
+import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { setValue, stepValue, valueOf } from '../../lib/draft';
 import { spokenValue } from '../../lib/wording';
 import { size, space } from '../../theme/tokens';
-import { Island } from '../ui/Island';
-import { Slider } from '../ui/live/Slider';
+import { Slider } from '../ui/slider/Slider';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { SectionName } from './SectionName';
+import type { RowFields } from './useRowFields';
 import { ValueField } from './ValueField';
 
-type Props = { section: Section; place: number; order: FieldOrder; isNarrow: boolean };
+type Props = { section: Section; fields: RowFields; isNarrow: boolean };
+
+function ValueSlider({ section }: Pick<Props, 'section'>): ReactNode {
+  const store = useDraftStore();
+  const value = useDraft((draft) => valueOf(draft, section));
+  return (
+    <Slider
+      testID={`slider-${section.id}`}
+      name={section.name}
+      value={value}
+      max={section.maxRaw}
+      inWords={spokenValue(section, value)}
+      onChange={(next) => store.setState((draft) => setValue(draft, section, next))}
+    />
+  );
+}
 
 /** Draws once. Its slider, number, badge and note each follow the draft by themselves. */
 export const SectionRow = memo(function SectionRow({
   section,
-  place,
-  order,
+  fields,
   isNarrow
 }: Props): ReactNode {
   const store = useDraftStore();
-  const value = useLive((draft) => valueOf(draft, section));
   const stepBy = (step: number) => (): void =>
     store.setState((draft) => stepValue(draft, section, step));
   const number = (
     <View style={[styles.number, !isNarrow && styles.overhanging]}>
-      <ValueField section={section} place={place} order={order} />
+      <ValueField section={section} fields={fields} />
       <Text aria-hidden variant='small' tone='inkMuted' tabular style={styles.maximum}>
-        / {section.maxRaw}
+        {`/ ${section.maxRaw}`}
       </Text>
     </View>
   );
@@ -47,16 +59,7 @@ export const SectionRow = memo(function SectionRow({
           name={`Decrease ${section.name}`}
           onStep={stepBy(-1)}
         />
-        <Island style={styles.track}>
-          <Slider
-            testID={`slider-${section.id}`}
-            name={section.name}
-            value={value}
-            max={section.maxRaw}
-            inWords={(shown) => spokenValue(section, shown)}
-            onChange={(next) => store.setState((draft) => setValue(draft, section, next))}
-          />
-        </Island>
+        <ValueSlider section={section} />
         <Stepper
           icon='plus'
           testID={`increase-${section.id}`}
@@ -80,6 +83,5 @@ const styles = StyleSheet.create({
   // As wide as the stepper below, which the field must not cover.
   maximum: { minWidth: size.touch, paddingLeft: space.xs / 2, pointerEvents: 'none' },
   controls: { flexDirection: 'row', gap: space.md },
-  track: { flex: 1 },
   snug: { gap: 0 }
 });

@@ -1,41 +1,102 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DEFAULT_YEAR } from '../../data/builders';
-import type { Exam, Format } from '../../data/types';
-import { CUTOFF_KEYS, cutoffOf, SCORES_WITH_CUTOFF } from '../../lib/score';
-import { countText, formatYearText, percentText } from '../../lib/wording';
+import type { CutoffTable, Format, RawScores } from '../../data/types';
+import { useDraft } from '../../hooks/useDraft';
+import { ROUTE_NAMES } from '../../lib/planWording';
+import {
+  CUTOFF_KEYS,
+  cutoffOf,
+  pointsOf,
+  predict,
+  rawOf,
+  SCORES_WITH_CUTOFF
+} from '../../lib/score';
+import { countText, percentText } from '../../lib/wording';
+import { contributions, weightText } from '../../lib/workings';
 import { space } from '../../theme/tokens';
 import { FactList } from '../ui/FactList';
 import { Text } from '../ui/Text';
 
-type Props = { exam: Exam; format: Format };
+const TOP_DOWN = [...SCORES_WITH_CUTOFF].reverse();
 
-export function Workings({ exam, format }: Props): ReactNode {
-  const shares = format.sections.map(({ name, weight }) => ({
-    name,
-    value: percentText(100 * weight)
-  }));
-  const cutoffs = [...SCORES_WITH_CUTOFF].reverse().map((score) => ({
-    name: `${score} from ${percentText(cutoffOf(exam, score))}`,
-    value: `could be ${exam.cutoffRange[CUTOFF_KEYS[score]].map(percentText).join(' to ')}`
-  }));
+const PART_NOTE =
+  'A row that you left out counts as if it went as well as the rows of its kind that you did, or else as all of them. Multiple choice usually goes better than free response, so an estimate from it alone tends to be high. The plan assumes nothing: it says what share of the rest you need.';
+
+const ROUTES_NOTE = `There are two routes to a goal. “${ROUTE_NAMES.fewest}” starts where one more point counts most, and may ask for full marks on a task. “${ROUTE_NAMES.balanced}” lifts your weakest sections first: a few more points in all, but lower targets.`;
+
+const inPoints = (hundredths: number): string => (hundredths / 100).toFixed(2);
+
+function Sum({ format, raw }: { format: Format; raw: RawScores }): ReactNode {
+  const rows = contributions(format, raw);
+  const facts = rows.map(({ section, share, hundredths }) => {
+    const result = format.leftOut.includes(section)
+      ? `Not done, taken as ${percentText(100 * share)}`
+      : `${rawOf(raw, section.id)} of ${section.maxRaw}`;
+    return {
+      name: section.name,
+      value: `adds ${inPoints(hundredths)}`,
+      detail: `${result}, worth ${weightText(section)} of the exam`
+    };
+  });
+  const sum = inPoints(rows.reduce((total, { hundredths }) => total + hundredths, 0));
   return (
-    <View style={styles.workings}>
-      <Text variant='small'>
-        Your results add up to one mark out of 100, called the composite. In the{' '}
-        {formatYearText(DEFAULT_YEAR)} exam, each part counts for this much of it:
-      </Text>
-      <FactList facts={shares} />
+    <FactList
+      facts={[
+        ...facts,
+        {
+          name: 'Composite',
+          value: `${sum}, shown as ${percentText(predict(format, raw).composite)}`
+        }
+      ]}
+    />
+  );
+}
+
+function Cutoffs({ table, points }: { table: CutoffTable; points: number }): ReactNode {
+  const { ranges, unit, top, margin } = table;
+  if (!ranges) {
+    return (
+      <>
+        <Text variant='small'>
+          {`On this paper’s worksheet that is ${points} of ${top} points, to the nearest whole one. Its own cutoffs decide your score, so there is no close call:`}
+        </Text>
+        <FactList
+          facts={TOP_DOWN.map((score) => ({
+            name: `${score} from`,
+            value: countText(cutoffOf(table, score), unit.name)
+          }))}
+        />
+      </>
+    );
+  }
+  return (
+    <>
       <Text variant='small'>
         The composite then decides your score. The real cutoffs are not published and move a little
         every year, so these are our estimates, each with the range where it could plausibly be:
       </Text>
-      <FactList facts={cutoffs} />
+      <FactList
+        facts={TOP_DOWN.map((score) => ({
+          name: `${score} from ${percentText(cutoffOf(table, score) / unit.points)}`,
+          value: `could be ${ranges[CUTOFF_KEYS[score]].map(percentText).join(' to ')}`
+        }))}
+      />
       <Text variant='small'>
-        Within {countText(exam.closeMargin, 'point')} of a cutoff it could go either way, so you see
-        both scores. The plan aims that far past the cutoff, starting where one more point counts
-        most. Nobody has checked these estimates against real students’ results.
+        {`Within ${countText(margin / unit.points, 'point')} of a cutoff it could go either way, so you see both scores, and the plan aims that far past it. Apart from one rough check for Statistics, nobody has tested these estimates against real students’ results.`}
       </Text>
+    </>
+  );
+}
+
+export function Workings(): ReactNode {
+  const format = useDraft((draft) => draft.format);
+  const raw = useDraft((draft) => draft.raw);
+  return (
+    <View testID='workings' style={styles.workings}>
+      <Text variant='small'>Your results add up to one mark out of 100, called the composite:</Text>
+      <Sum format={format} raw={raw} />
+      <Cutoffs table={format.table} points={pointsOf(format, raw)} />
+      <Text variant='small'>{format.leftOut.length > 0 ? PART_NOTE : ROUTES_NOTE}</Text>
     </View>
   );
 }

@@ -5,12 +5,12 @@ import { structureText } from '../../lib/wording';
 import { ListRow } from '../ui/ListRow';
 import { FIELD_ICONS } from './fieldIcons';
 
-type Props = { exam: Exam; onPick: (exam: Exam) => void };
+type Props = { exam: Exam; isRecent?: boolean; onPick: (exam: Exam) => void };
 
-export const ExamRow = memo(function ExamRow({ exam, onPick }: Props): ReactNode {
+export const ExamRow = memo(function ExamRow({ exam, isRecent, onPick }: Props): ReactNode {
   return (
     <ListRow
-      testID={`exam-${exam.id}`}
+      testID={`${isRecent ? 'recent' : 'exam'}-${exam.id}`}
       icon={FIELD_ICONS[exam.group]}
       title={exam.name}
       detail={structureText(formatOf(exam))}

@@ -18,7 +18,7 @@ export function StreakRow({ tests, today }: Props): ReactNode {
     <ListRow
       testID='streak'
       icon={practicedThisWeek ? 'check' : 'circle'}
-      title={`${weeks}-week streak`}
+      title={weeks > 0 ? `${weeks}-week streak` : 'No streak right now'}
       detail={practicedThisWeek ? 'Practiced this week' : nudge}
     />
   );

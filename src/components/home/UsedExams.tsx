@@ -2,34 +2,50 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { examWithId } from '../../data/catalog';
 import type { Day, PracticeTest } from '../../data/types';
+import { useTestPlan } from '../../hooks/useTestPlan';
 import { briefDayText } from '../../lib/dates';
-import { examHistories } from '../../lib/history';
-import { countText, scoreText } from '../../lib/wording';
+import { examHistories, type ExamHistory } from '../../lib/history';
+import { nextStepText } from '../../lib/planWording';
+import { partText } from '../../lib/testWording';
+import { countText, dotted, scoreText } from '../../lib/wording';
 import { space } from '../../theme/tokens';
 import { FIELD_ICONS } from '../exams/fieldIcons';
 import { Heading } from '../ui/Heading';
 import { ListRow } from '../ui/ListRow';
 
-type Props = { tests: readonly PracticeTest[]; today: Day; onOpen: (examId: string) => void };
+type RowProps = { today: Day; onOpen: (examId: string) => void };
 
-export function UsedExams({ tests, today, onOpen }: Props): ReactNode {
+function UsedExam({ history, today, onOpen }: RowProps & { history: ExamHistory }): ReactNode {
+  const { examId, latest, tests } = history;
+  const { name, group } = examWithId(examId);
+  const plan = useTestPlan(latest);
+  return (
+    <ListRow
+      testID={`used-${examId}`}
+      icon={FIELD_ICONS[group]}
+      title={name}
+      detail={dotted(
+        countText(tests.length, 'test'),
+        briefDayText(latest.takenOn, today),
+        partText(latest)
+      )}
+      note={plan && { text: nextStepText(plan), testID: `next-step-${examId}` }}
+      pill={scoreText(latest)}
+      onPress={() => onOpen(examId)}
+    />
+  );
+}
+
+export function UsedExams({
+  tests,
+  ...row
+}: RowProps & { tests: readonly PracticeTest[] }): ReactNode {
   return (
     <View style={styles.exams}>
       <Heading of='block'>Your exams</Heading>
-      {examHistories(tests).map(({ examId, latest, tests: taken }) => {
-        const { name, group } = examWithId(examId);
-        return (
-          <ListRow
-            key={examId}
-            testID={`used-${examId}`}
-            icon={FIELD_ICONS[group]}
-            title={name}
-            detail={`${countText(taken.length, 'test')} · ${briefDayText(latest.takenOn, today)}`}
-            pill={scoreText(latest)}
-            onPress={() => onOpen(examId)}
-          />
-        );
-      })}
+      {examHistories(tests).map((history) => (
+        <UsedExam key={history.examId} history={history} {...row} />
+      ))}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GOALS } from '../../lib/plan';
 import { changeExamPref, useGoal } from '../../store/preferences';
-import { reportFailure } from '../../store/toast';
+import { reportWrite } from '../../store/toast';
 import { space } from '../../theme/tokens';
 import { Choices } from '../ui/Choices';
 import { Text } from '../ui/Text';
@@ -11,10 +11,12 @@ type Props = {
   examId: string;
   /** A hidden screen gives up the test IDs, which name the chips on show. */
   isHidden?: boolean;
+  /** Without the word "Goal". */
+  isBare?: boolean;
   onChoose?: () => void;
 };
 
-export function GoalChips({ examId, isHidden, onChoose }: Props): ReactNode {
+export function GoalChips({ examId, isHidden, isBare, onChoose }: Props): ReactNode {
   const choices = GOALS.map((goal) => ({
     value: goal,
     title: `${goal}`,
@@ -23,16 +25,18 @@ export function GoalChips({ examId, isHidden, onChoose }: Props): ReactNode {
   }));
   return (
     <View style={styles.goal}>
-      <Text aria-hidden variant='small' tone='inkMuted'>
-        Goal
-      </Text>
+      {!isBare && (
+        <Text aria-hidden variant='small' tone='inkMuted'>
+          Goal
+        </Text>
+      )}
       <Choices
         name='Goal score'
         choices={choices}
         chosen={useGoal(examId)}
         onChoose={(goal) => {
           onChoose?.();
-          void changeExamPref(examId, { goal }).then(reportFailure);
+          void changeExamPref(examId, { goal }).then(reportWrite);
         }}
       />
     </View>

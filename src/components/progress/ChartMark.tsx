@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Text as SvgText } from 'react-native-svg';
+import { useDrawnTextScale } from '../../hooks/useRoom';
 import { typeface } from '../../theme/fonts';
 import { usePalette } from '../../theme/theming';
 import { typeScale } from '../../theme/tokens';
@@ -14,13 +15,15 @@ type Props = { kind: 'best' | 'latest'; x: number; y: number; plotWidth: number;
 /** Best is a diamond with its caption above; latest is a ring with its caption below. */
 export function ChartMark({ kind, x, y, plotWidth, caption }: Props): ReactNode {
   const { ink, page } = usePalette();
-  const anchor = x < EDGE ? 'start' : x > plotWidth - EDGE ? 'end' : 'middle';
+  const scale = useDrawnTextScale();
+  const edge = Math.min(EDGE * scale, plotWidth / 2);
+  const anchor = x < edge ? 'start' : x > plotWidth - edge ? 'end' : 'middle';
   const words = {
     ...typeface.semibold,
-    fontSize: typeScale.xs.fontSize,
+    fontSize: typeScale.xs.fontSize * scale,
     textAnchor: anchor,
     x: x + { start: -RING, middle: 0, end: RING }[anchor],
-    y: kind === 'best' ? y - RING - 5 : y + RING + typeScale.xs.lineHeight,
+    y: kind === 'best' ? y - RING - 5 : y + RING + typeScale.xs.lineHeight * scale,
     children: caption
   } as const;
   return (

@@ -1,16 +1,26 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, {
+  Circle,
+  G,
+  Line,
+  Polyline,
+  Text as SvgText,
+  type CircleProps
+} from 'react-native-svg';
 import type { Exam, PracticeTest } from '../../data/types';
-import { linePoints, shownRange } from '../../lib/chart';
+import { useDrawnTextScale } from '../../hooks/useRoom';
+import { shownRange, thinned, type ChartPoint } from '../../lib/chart';
 import { dayText } from '../../lib/dates';
 import type { ExamHistory } from '../../lib/history';
+import { isPart } from '../../lib/records';
 import { cutoffOf, SCORES_WITH_CUTOFF } from '../../lib/score';
-import { chartText, percentText } from '../../lib/wording';
+import { chartText } from '../../lib/testWording';
+import { dotted, percentText } from '../../lib/wording';
 import { useGoal } from '../../store/preferences';
 import { typeface } from '../../theme/fonts';
 import { usePalette } from '../../theme/theming';
-import { space, typeScale } from '../../theme/tokens';
+import { size, space, typeScale } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 import { ChartMark } from './ChartMark';
 
@@ -29,6 +39,7 @@ type CutoffProps = { exam: Exam; plotWidth: number; yOf: (composite: number) => 
 
 function CutoffLines({ exam, plotWidth, yOf }: CutoffProps): ReactNode {
   const palette = usePalette();
+  const scale = useDrawnTextScale();
   const goal = useGoal(exam.id);
   return SCORES_WITH_CUTOFF.map((score) => {
     const cutoff = cutoffOf(exam, score);
@@ -46,10 +57,10 @@ function CutoffLines({ exam, plotWidth, yOf }: CutoffProps): ReactNode {
           strokeDasharray='4 4'
         />
         <SvgText
-          x={plotWidth + CUTOFF_LABEL_WIDTH}
-          y={y + space.xs}
+          x={plotWidth + CUTOFF_LABEL_WIDTH * scale}
+          y={y + space.xs * scale}
           textAnchor='end'
-          fontSize={typeScale.xs.fontSize}
+          fontSize={typeScale.xs.fontSize * scale}
           fill={isGoal ? palette.accentInk : palette.inkMuted}
           {...(isGoal ? typeface.semibold : typeface.regular)}
         >
@@ -61,21 +72,34 @@ function CutoffLines({ exam, plotWidth, yOf }: CutoffProps): ReactNode {
 }
 
 function Plot({ exam, history, width }: Props & { width: number }): ReactNode {
-  const { accent } = usePalette();
+  const { accent, page } = usePalette();
+  const scale = useDrawnTextScale();
   const { tests } = history;
-  const plotWidth = width - CUTOFF_LABEL_WIDTH;
+  const plotWidth = width - CUTOFF_LABEL_WIDTH * scale;
   // Evenly spaced, so that thirty papers of one day do not share a spot.
   const xOf = (index: number): number =>
     tests.length === 1
       ? plotWidth / 2
       : MARGIN_X + (index / (tests.length - 1)) * (plotWidth - 2 * MARGIN_X);
-  const points = linePoints(
-    tests.map(({ composite }) => composite),
+  const everyPoint = tests.map((test, index) => ({
+    index,
+    composite: test.composite,
+    isPart: isPart(test)
+  }));
+  const line = thinned(
+    everyPoint.filter((point) => !point.isPart),
     Math.ceil(width / COLUMN_WIDTH)
   );
-  const [low, high] = shownRange(exam, points);
+  const parts = thinned(
+    everyPoint.filter((point) => point.isPart),
+    MAX_DOTS
+  );
+  const [low, high] = shownRange(exam, [...line, ...parts]);
   const yOf = (composite: number): number =>
-    MARGIN_Y + ((high - composite) / (high - low)) * (HEIGHT - 2 * MARGIN_Y);
+    scale * (MARGIN_Y + ((high - composite) / (high - low)) * (HEIGHT - 2 * MARGIN_Y));
+  const dot = ({ index, composite }: ChartPoint, look: CircleProps): ReactNode => (
+    <Circle key={index} cx={xOf(index)} cy={yOf(composite)} r={3.5} {...look} />
+  );
   const mark = (kind: 'best' | 'latest', word: string, test: PracticeTest): ReactNode => (
     <ChartMark
       kind={kind}
@@ -86,54 +110,43 @@ function Plot({ exam, history, width }: Props & { width: number }): ReactNode {
     />
   );
   return (
-    <Svg width={width} height={HEIGHT}>
+    <Svg width={width} height={HEIGHT * scale}>
       <CutoffLines exam={exam} plotWidth={plotWidth} yOf={yOf} />
       <Polyline
-        points={points.map(({ index, composite }) => `${xOf(index)},${yOf(composite)}`).join(' ')}
+        points={line.map(({ index, composite }) => `${xOf(index)},${yOf(composite)}`).join(' ')}
         fill='none'
         stroke={accent}
-        strokeWidth={tests.length <= MAX_DOTS ? 2 : 1}
+        strokeWidth={line.length <= MAX_DOTS ? 2 : 1}
         strokeLinejoin='round'
       />
-      {tests.length <= MAX_DOTS &&
-        points.map(({ index, composite }) => (
-          <Circle
-            key={index}
-            testID='chart-point'
-            cx={xOf(index)}
-            cy={yOf(composite)}
-            r={3.5}
-            fill={accent}
-          />
-        ))}
+      {line.length <= MAX_DOTS &&
+        line.map((point) => dot(point, { testID: 'chart-point', fill: accent }))}
       {mark('best', 'Best', history.best)}
       {mark('latest', 'Latest', history.latest)}
+      {parts.map((point) =>
+        dot(point, { testID: 'chart-part', fill: page, stroke: accent, strokeWidth: 1.5 })
+      )}
     </Svg>
   );
 }
 
 export function ProgressChart({ exam, history }: Props): ReactNode {
-  const [width, setWidth] = useState(0);
+  // From the window and not a measurement, so that the chart is in the screen's first frame.
+  const width = Math.min(useWindowDimensions().width, size.column) - 2 * space.lg;
+  const { tests } = history;
   const days = new Set(
-    [history.tests[0] ?? history.latest, history.latest].map(({ takenOn }) => dayText(takenOn))
+    [tests[0], tests.at(-1)].flatMap((test) => (test ? dayText(test.takenOn) : []))
   );
   return (
     <View testID='chart' accessible role='img' aria-label={chartText(history)}>
-      {/* A hidden screen measures 0 wide. */}
-      <View
-        style={styles.plot}
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      >
-        {width > 0 && <Plot exam={exam} history={history} width={width} />}
-      </View>
+      <Plot exam={exam} history={history} width={width} />
       <Text variant='caption' tone='inkMuted' style={styles.days}>
-        {[...days].join(' to ')}
+        {dotted([...days].join(' to '), tests.some(isPart) && 'A hollow point is part of an exam')}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plot: { height: HEIGHT },
   days: { textAlign: 'center' }
 });

@@ -2,7 +2,8 @@ import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { PracticeTest } from '../../data/types';
 import { dayText } from '../../lib/dates';
-import { percentText, scoreText } from '../../lib/wording';
+import { partText, testName } from '../../lib/testWording';
+import { dotted, percentText, scoreText } from '../../lib/wording';
 import { space } from '../../theme/tokens';
 import { ListRow } from '../ui/ListRow';
 
@@ -21,8 +22,13 @@ const TestRow = memo(function TestRow({
     <View style={styles.row}>
       <ListRow
         testID='test-row'
-        title={dayText(test.takenOn)}
-        detail={[percentText(test.composite), test.label].filter(Boolean).join(' · ')}
+        title={testName(test)}
+        detail={dotted(
+          test.label && dayText(test.takenOn),
+          percentText(test.composite),
+          partText(test),
+          test.paper?.worksheet && 'Worksheet cutoffs'
+        )}
         pill={scoreText(test)}
         onPress={() => onOpen(test.id)}
       />
@@ -38,6 +44,7 @@ export function TestList({ tests, header, onOpen }: Props): ReactNode {
       data={newestFirst}
       renderItem={({ item }) => <TestRow test={item} onOpen={onOpen} />}
       ListHeaderComponent={header}
+      keyboardShouldPersistTaps='handled'
       initialNumToRender={6}
       windowSize={7}
       contentContainerStyle={styles.list}

@@ -5,13 +5,16 @@ import type { PracticeTest } from '../../data/types';
 import { useRoom } from '../../hooks/useRoom';
 import { dayText } from '../../lib/dates';
 import { formatOf } from '../../lib/format';
+import { REST_ASSUMED } from '../../lib/paperWording';
+import { formatOfTest, isPart } from '../../lib/records';
+import { savedPaperText } from '../../lib/testWording';
 import { percentText } from '../../lib/wording';
-import { unchanging } from '../ui/live/following';
+import { space } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 import { LeadCard } from './LeadCard';
 import { ScoreHeadline } from './ScoreHeadline';
 import { ScoreNumerals } from './ScoreNumerals';
-import { ScoreScale } from './ScoreScale';
+import { ScaleMarker, ScoreScale } from './ScoreScale';
 
 type Props = { test: PracticeTest; caption: string; testID: string; onPress?: () => void };
 
@@ -19,39 +22,38 @@ type Props = { test: PracticeTest; caption: string; testID: string; onPress?: ()
 export function SavedScoreCard({ test, caption, testID, onPress }: Props): ReactNode {
   const { isNarrow } = useRoom();
   const scores = { scoreLow: test.scoreLow, scoreHigh: test.scoreHigh };
-  const numerals = <ScoreNumerals {...scores} isCompact={isNarrow} />;
-  const figures = (
-    <>
-      <Text variant='figure' tone='onAccent' style={!isNarrow && styles.right}>
-        {percentText(test.composite)}
-      </Text>
-      <Text variant='small' tone='onAccent' style={!isNarrow && styles.right}>
-        {dayText(test.takenOn)}
-      </Text>
-    </>
+  const { table } = formatOfTest(test) ?? formatOf(examWithId(test.examId));
+  const notes = [savedPaperText(test), isPart(test) && REST_ASSUMED].filter(Boolean).join('\n');
+  const day = (
+    <Text variant='small' tone='onAccent' style={!isNarrow && styles.right}>
+      {dayText(test.takenOn)}
+    </Text>
   );
   return (
-    <LeadCard testID={testID} onPress={onPress}>
-      <Text variant='small' tone='onAccent'>
+    <LeadCard isCompact={isNarrow} testID={testID} onPress={onPress}>
+      <Text variant='smallStrong' tone='onAccent' style={styles.spaced}>
         {caption}
       </Text>
-      {isNarrow ? (
-        <>
-          {numerals}
-          {figures}
-        </>
-      ) : (
-        <ScoreHeadline score={numerals}>{figures}</ScoreHeadline>
-      )}
-      <ScoreScale
-        table={formatOf(examWithId(test.examId)).table}
-        {...scores}
-        composite={unchanging(test.composite)}
-      />
+      {notes ? (
+        <Text variant='small' tone='onAccent' style={styles.spaced}>
+          {notes}
+        </Text>
+      ) : null}
+      <ScoreHeadline score={<ScoreNumerals {...scores} isCompact={isNarrow} />} isNarrow={isNarrow}>
+        <Text variant={isNarrow ? 'small' : 'figure'} tone='onAccent' style={styles.right}>
+          {percentText(test.composite)}
+        </Text>
+        {!isNarrow && day}
+      </ScoreHeadline>
+      {isNarrow && day}
+      <ScoreScale table={table} {...scores}>
+        <ScaleMarker composite={test.composite} />
+      </ScoreScale>
     </LeadCard>
   );
 }
 
 const styles = StyleSheet.create({
+  spaced: { marginBottom: space.xs },
   right: { textAlign: 'right' }
 });

@@ -1,20 +1,33 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
+import { Text } from '../ui/Text';
 
-type Props = { score: ReactNode; children: ReactNode };
+type Props = { score: ReactNode; isNarrow: boolean; children: ReactNode };
 
-/** The score on the left; the composite, and a line under it, on the right. */
-export function ScoreHeadline({ score, children }: Props): ReactNode {
+/** The score on the left; the composite, and a line under it, on the right. Each has its caption. */
+export function ScoreHeadline({ score, isNarrow, children }: Props): ReactNode {
   return (
     <View style={styles.headline}>
-      {score}
-      <View style={styles.aside}>{children}</View>
+      <View>
+        <Text variant='caption' tone='onAccent' maxFontSizeMultiplier={2}>
+          {isNarrow ? 'Predicted' : 'Predicted score'}
+        </Text>
+        {score}
+      </View>
+      <View style={styles.aside}>
+        <Text variant='caption' tone='onAccent' maxFontSizeMultiplier={2} style={styles.caption}>
+          Composite
+        </Text>
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  aside: { flex: 1 }
+  headline: { flexDirection: 'row', gap: space.xs },
+  aside: { flex: 1 },
+  // It may reach over the numerals' corner, so that a close call cannot wrap it.
+  caption: { textAlign: 'right', marginLeft: -space.xl }
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Score } from '../../data/types';
 import { Text } from '../ui/Text';
 
@@ -7,24 +7,26 @@ type Props = { scoreLow: Score; scoreHigh: Score; isCompact?: boolean; testID?: 
 
 export function ScoreNumerals({ scoreLow, scoreHigh, isCompact, testID }: Props): ReactNode {
   // The numerals are already over twice the body size, so they need not double again.
-  const look = { tone: 'onAccent', maxFontSizeMultiplier: 1.5 } as const;
+  const look = {
+    tone: 'onAccent',
+    maxFontSizeMultiplier: 1.5,
+    variant: isCompact ? 'display' : 'score'
+  } as const;
   return (
-    <Text testID={testID} variant={isCompact ? 'display' : 'score'} tabular {...look}>
-      {scoreLow}
+    <View testID={testID} accessible style={styles.numerals}>
+      <Text {...look} tabular>{`${scoreLow}`}</Text>
       {scoreHigh !== scoreLow && (
         <>
-          {' '}
-          <Text variant={isCompact ? 'strong' : 'figure'} style={styles.joiner} {...look}>
-            or
-          </Text>{' '}
-          {scoreHigh}
+          <Text {...look} variant={isCompact ? 'strong' : 'figure'}>
+            {' or '}
+          </Text>
+          <Text {...look} tabular>{`${scoreHigh}`}</Text>
         </>
       )}
-    </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // On phones a nested line height would replace the numerals' own.
-  joiner: { lineHeight: undefined }
+  numerals: { flexDirection: 'row', alignItems: 'baseline' }
 });

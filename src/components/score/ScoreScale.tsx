@@ -1,73 +1,83 @@
-import { Fragment, memo, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 import type { CutoffTable, Score } from '../../data/types';
+import { useDrawnTextScale } from '../../hooks/useRoom';
 import { scoreBands } from '../../lib/score';
 import { typeface } from '../../theme/fonts';
-import { usePalette } from '../../theme/theming';
+import { PALETTES } from '../../theme/palettes';
 import { space, typeScale } from '../../theme/tokens';
-import { Island } from '../ui/Island';
-import { Glider } from '../ui/live/Glider';
-import type { Live } from '../ui/live/types';
 
 const BAND_HEIGHT = 22;
 const BAND_CORNER = 6;
-/** Between two bands, in percent of the scale. */
+/** In percent of the scale: between two bands, and the least that holds a numeral. */
 const BAND_GAP = 0.6;
+const NUMBERED_WIDTH = 3;
 const MARKER = { width: 12, height: 8 };
+/** In percent of the scale. A transform moves it with no layout, in multiples of this width. */
+const CARRIAGE_WIDTH = 4;
 
-type Props = { table: CutoffTable; scoreLow: Score; scoreHigh: Score; composite: Live<number> };
+// The lead card is the same in both themes.
+const { onAccent, accentDeep } = PALETTES.light;
+
+type Props = { table: CutoffTable; scoreLow: Score; scoreHigh: Score; children: ReactNode };
 
 /** Bands as wide as their share of the composite. The words around it say all that it shows. */
-export function ScoreScale({ table, scoreLow, scoreHigh, composite }: Props): ReactNode {
-  const { onAccent, accentDeep } = usePalette();
+export function ScoreScale({ table, scoreLow, scoreHigh, children }: Props): ReactNode {
+  const scale = useDrawnTextScale();
+  const [height, fontSize] = [BAND_HEIGHT * scale, typeScale.sm.fontSize * scale];
   return (
     <View aria-hidden style={styles.scale}>
-      <Svg width='100%' height={BAND_HEIGHT}>
+      <Svg width='100%' height={height}>
         {scoreBands(table).map(({ score, from, to }) => {
           const isPredicted = score >= scoreLow && score <= scoreHigh;
           return (
             <Fragment key={score}>
               <Rect
                 x={`${from + BAND_GAP / 2}%`}
-                width={`${to - from - BAND_GAP}%`}
-                height={BAND_HEIGHT}
+                width={`${Math.max(0, to - from - BAND_GAP)}%`}
+                height={height}
                 rx={BAND_CORNER}
                 fill={isPredicted ? onAccent : accentDeep}
               />
-              <SvgText
-                x={`${(from + to) / 2}%`}
-                y={BAND_HEIGHT / 2 + typeScale.sm.fontSize / 3}
-                textAnchor='middle'
-                fontSize={typeScale.sm.fontSize}
-                fill={isPredicted ? accentDeep : onAccent}
-                {...typeface.semibold}
-              >
-                {score}
-              </SvgText>
+              {to - from >= NUMBERED_WIDTH && (
+                <SvgText
+                  x={`${(from + to) / 2}%`}
+                  y={height / 2 + fontSize / 3}
+                  textAnchor='middle'
+                  fontSize={fontSize}
+                  fill={isPredicted ? accentDeep : onAccent}
+                  {...typeface.semibold}
+                >
+                  {`${score}`}
+                </SvgText>
+              )}
             </Fragment>
           );
         })}
       </Svg>
-      <Island style={styles.lane}>
-        <Glider testID='scale-marker' percent={composite}>
-          <Marker />
-        </Glider>
-      </Island>
+      {children}
     </View>
   );
 }
 
-const Marker = memo(function Marker(): ReactNode {
-  const { width, height } = MARKER;
+const POINTER = (
+  <Svg {...MARKER}>
+    <Path d={`M${MARKER.width / 2} 0L${MARKER.width} ${MARKER.height}H0Z`} fill={onAccent} />
+  </Svg>
+);
+
+/** Goes inside a ScoreScale, which then need not redraw when the composite changes. */
+export function ScaleMarker({ composite }: { composite: number }): ReactNode {
+  const translateX = `${(100 * composite) / CARRIAGE_WIDTH - 50}%` as const;
   return (
-    <Svg width={width} height={height}>
-      <Path d={`M${width / 2} 0L${width} ${height}H0Z`} fill={usePalette().onAccent} />
-    </Svg>
+    <View testID='scale-marker' style={[styles.carriage, { transform: [{ translateX }] }]}>
+      {POINTER}
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  scale: { marginTop: space.xs, gap: space.xs / 4 },
-  lane: { height: MARKER.height }
+  scale: { marginTop: space.xs / 2, gap: space.xs / 4 },
+  carriage: { width: `${CARRIAGE_WIDTH}%`, alignItems: 'center' }
 });

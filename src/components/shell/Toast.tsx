@@ -1,28 +1,33 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRoom } from '../../hooks/useRoom';
-import { hideToastLater, useToast } from '../../store/toast';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { hideToastIf, hideToastLater, useToast } from '../../store/toast';
 import { themedStyles } from '../../theme/theming';
 import { corner, size, space } from '../../theme/tokens';
 import { Announced } from '../ui/Announced';
 import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
+import { useShieldLastTap } from '../ui/TapShield';
 import { Text } from '../ui/Text';
 
-/** Floats just above Save or the tab bar, and lets every touch through. */
+/** Floats above the pinned footer or the tab bar. Touches pass through all but its button. */
 export function Toast(): ReactNode {
   const styles = useStyles();
   const message = useToast((state) => state.message);
+  const floor = useToast((state) => state.message && state.floor);
   const { bottom } = useSafeAreaInsets();
-  const { hasKeyboard, fontScale } = useRoom();
+  const hasKeyboard = useKeyboardHeight() > 0;
+  const shieldLastTap = useShieldLastTap();
   useEffect(() => (message ? hideToastLater(message) : undefined), [message]);
 
-  const clearance = (hasKeyboard ? 0 : bottom) + size.touch * Math.max(1, fontScale) + space.xl;
+  const clearance = floor ?? (hasKeyboard ? 0 : bottom + size.tabBar);
+  const offer = message?.offer;
   return (
     <Announced
       words={message?.text ?? ''}
       news={message?.id}
-      style={[styles.layer, { bottom: clearance }]}
+      style={[styles.layer, { bottom: clearance + space.sm }]}
     >
       {message && (
         <View
@@ -30,10 +35,28 @@ export function Toast(): ReactNode {
           testID='toast'
           style={[styles.toast, message.isError && styles.error]}
         >
-          <Icon name={message.isError ? 'warning' : 'check'} color='page' />
-          <Text variant='smallStrong' tone='page' style={styles.words}>
-            {message.text}
-          </Text>
+          <View style={styles.news}>
+            <Icon name={message.isError ? 'warning' : 'check'} color='page' />
+            <Text variant='smallStrong' tone='page' style={styles.words}>
+              {message.text}
+            </Text>
+          </View>
+          {offer && (
+            <Tappable
+              testID='toast-offer'
+              style={styles.offer}
+              pressedStyle={styles.pressed}
+              onPress={() => {
+                hideToastIf(() => true);
+                shieldLastTap();
+                offer.accept();
+              }}
+            >
+              <Text variant='smallStrong' tone='page' style={styles.underlined}>
+                {offer.title}
+              </Text>
+            </Tappable>
+          )}
         </View>
       )}
     </Announced>
@@ -41,15 +64,28 @@ export function Toast(): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  layer: { position: 'absolute', left: space.md, right: space.md, pointerEvents: 'none' },
+  layer: { position: 'absolute', left: space.md, right: space.md, pointerEvents: 'box-none' },
   toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    borderRadius: corner.md,
+    backgroundColor: palette.ink,
+    pointerEvents: 'box-none'
+  },
+  error: { backgroundColor: palette.danger },
+  news: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 3 * size.touch,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     padding: space.md,
-    borderRadius: corner.md,
-    backgroundColor: palette.ink
+    pointerEvents: 'none'
   },
-  error: { backgroundColor: palette.danger },
-  words: { flex: 1, minWidth: 0 }
+  words: { flex: 1, minWidth: 0 },
+  offer: { paddingHorizontal: space.md, borderRadius: corner.md },
+  pressed: { backgroundColor: palette.inkMuted },
+  underlined: { textDecorationLine: 'underline' }
 }));

@@ -20,9 +20,17 @@ type Props = Omit<TappableProps, 'children'> & {
   title: string;
   look?: Exclude<keyof typeof TONES, 'disabled'>;
   icon?: IconName;
+  isSmall?: boolean;
 };
 
-export function Button({ title, look = 'primary', icon, style, ...rest }: Props): ReactNode {
+export function Button({
+  title,
+  look = 'primary',
+  icon,
+  isSmall,
+  style,
+  ...rest
+}: Props): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const shown = rest.disabled ? 'disabled' : look;
@@ -36,7 +44,7 @@ export function Button({ title, look = 'primary', icon, style, ...rest }: Props)
       ]}
     >
       {icon && <Icon name={icon} color={TONES[shown]} />}
-      <Text variant='strong' tone={TONES[shown]} style={styles.caption}>
+      <Text variant={isSmall ? 'smallStrong' : 'strong'} tone={TONES[shown]} style={styles.caption}>
         {title}
       </Text>
     </Tappable>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../theme/theming';
-import { corner, space } from '../../theme/tokens';
+import { corner, size, space } from '../../theme/tokens';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -10,11 +10,19 @@ type Choice<Value> = { value: Value; title: string; name?: string; testID?: stri
 type Props<Value> = {
   name: string;
   choices: readonly Choice<Value>[];
-  chosen: Value;
+  chosen: Value | undefined;
+  /** For titles of several words. */
+  isSmall?: boolean;
   onChoose: (value: Value) => void;
 };
 
-export function Choices<Value>({ name, choices, chosen, onChoose }: Props<Value>): ReactNode {
+export function Choices<Value>({
+  name,
+  choices,
+  chosen,
+  isSmall,
+  onChoose
+}: Props<Value>): ReactNode {
   const styles = useStyles();
   return (
     <View role='group' aria-label={name} style={styles.group}>
@@ -27,9 +35,13 @@ export function Choices<Value>({ name, choices, chosen, onChoose }: Props<Value>
             aria-label={choice.name}
             isSelected={isSelected}
             onPress={() => onChoose(choice.value)}
-            style={[styles.choice, isSelected && styles.chosen]}
+            style={[styles.choice, isSmall && styles.shared, isSelected && styles.chosen]}
           >
-            <Text variant='strong' tone={isSelected ? 'accentInk' : 'ink'}>
+            <Text
+              variant={isSmall ? 'smallStrong' : 'strong'}
+              tone={isSelected ? 'accentInk' : 'ink'}
+              style={styles.words}
+            >
               {choice.title}
             </Text>
           </Tappable>
@@ -58,5 +70,8 @@ const useStyles = themedStyles((palette) => ({
     borderColor: 'transparent',
     borderRadius: corner.md - 2
   },
+  // Equal shares of the row, in which a title wraps before the row does.
+  shared: { flexBasis: 2 * size.touch, paddingHorizontal: space.xs },
+  words: { textAlign: 'center' },
   chosen: { borderColor: palette.accentInk, backgroundColor: palette.accentWash }
 }));

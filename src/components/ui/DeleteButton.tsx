@@ -1,10 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/tokens';
 import { Button } from './Button';
-import { Dialog } from './Dialog';
-import { Heading } from './Heading';
-import { Text } from './Text';
+import { Confirm } from './Confirm';
 
 type Props = {
   title: string;
@@ -28,32 +24,17 @@ export function DeleteButton({ title, question, consequence, testID, onDelete }:
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (
-        <Dialog name={question} onDismiss={close}>
-          <View style={styles.content}>
-            <Heading of='screen'>{question}</Heading>
-            <Text tone='inkMuted'>{consequence}</Text>
-            <View style={styles.answers}>
-              <Button title='Cancel' look='secondary' onPress={close} style={styles.answer} />
-              <Button
-                testID='confirm-delete'
-                title='Delete'
-                look='danger'
-                style={styles.answer}
-                onPress={() => {
-                  close();
-                  onDelete();
-                }}
-              />
-            </View>
-          </View>
-        </Dialog>
+        <Confirm
+          question={question}
+          consequence={consequence}
+          verb='Delete'
+          onCancel={close}
+          onConfirm={() => {
+            close();
+            onDelete();
+          }}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { padding: space.xl, gap: space.sm },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.lg },
-  answer: { flexGrow: 1 }
-});

@@ -1,20 +1,30 @@
-import { useEffect, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme/theming';
 import { corner, size, space } from '../../theme/tokens';
-import { shieldLastTap, TapShield } from './TapShield';
+import { holdBack } from './holdBack';
+import { TapShield, useShieldLastTap } from './TapShield';
 
-type Props = { name: string; onDismiss: () => void; children: ReactNode };
+type Props = {
+  name: string;
+  onDismiss: () => void;
+  /** Fills the height, so that no row moves when another appears. */
+  isTall?: boolean;
+  children: ReactNode;
+};
 
 /** Shown for as long as it is mounted. Back, Escape and a tap outside dismiss it. */
-export function Dialog({ name, onDismiss, children }: Props): ReactNode {
+export function DialogFrame({ name, onDismiss, isTall, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const shieldLastTap = useShieldLastTap();
   useEffect(() => {
     shieldLastTap();
     return shieldLastTap;
-  }, []);
+  }, [shieldLastTap]);
+  const dismiss = useEffectEvent(onDismiss);
+  useLayoutEffect(() => holdBack(dismiss), []);
   return (
     <Modal
       transparent
@@ -24,18 +34,34 @@ export function Dialog({ name, onDismiss, children }: Props): ReactNode {
       onRequestClose={onDismiss}
     >
       <TapShield>
-        <View style={[styles.scrim, { paddingTop: top, paddingBottom: bottom }]}>
+        <KeyboardAvoidingView behavior='padding' style={styles.scrim}>
           <View
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
             onResponderRelease={onDismiss}
           />
-          <View style={styles.sheet} onAccessibilityEscape={onDismiss}>
-            <ScrollView>{children}</ScrollView>
+          <View
+            style={[
+              styles.sheet,
+              isTall && styles.tall,
+              { marginTop: top + space.xs, marginBottom: bottom + space.xs }
+            ]}
+            onAccessibilityEscape={onDismiss}
+          >
+            {children}
           </View>
-        </View>
+        </KeyboardAvoidingView>
       </TapShield>
     </Modal>
+  );
+}
+
+/** A frame whose whole content scrolls. */
+export function Dialog({ children, ...frame }: Props): ReactNode {
+  return (
+    <DialogFrame {...frame}>
+      <ScrollView>{children}</ScrollView>
+    </DialogFrame>
   );
 }
 
@@ -48,6 +74,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.xs,
     backgroundColor: palette.scrim
   },
+  tall: { flex: 1 },
   sheet: {
     width: '100%',
     maxWidth: 8 * size.touch - space.lg,

@@ -1,45 +1,46 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { themedStyles } from '../../theme/theming';
-import { corner, space } from '../../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/tokens';
+import { Pill } from './Pill';
+import { RuledBox } from './RuledBox';
 import { Text } from './Text';
 
-type Fact = { name: string; value: string };
+type Fact = { name: string; value: string; detail?: string; badge?: string; testID?: string };
 
 type Props = { facts: readonly Fact[] };
 
 export function FactList({ facts }: Props): ReactNode {
-  const styles = useStyles();
   return (
-    <View style={styles.list}>
-      {facts.map(({ name, value }, index) => (
-        <View key={name} accessible style={[styles.fact, index > 0 && styles.ruled]}>
-          <Text variant='smallStrong' style={styles.words}>
-            {name}
+    <RuledBox>
+      {facts.map(({ name, value, detail, badge, testID }) => (
+        <View key={name} testID={testID} accessible style={styles.fact}>
+          <Text variant='smallStrong' style={styles.name}>
+            {`${name} `}
           </Text>
-          <Text variant='small' tone='inkMuted' tabular style={styles.words}>
+          {badge ? <Pill small>{badge}</Pill> : null}
+          <Text variant='small' tone='inkMuted' tabular style={styles.value}>
             {value}
           </Text>
+          {detail ? (
+            <Text variant='small' tone='inkMuted' style={styles.detail}>
+              {detail}
+            </Text>
+          ) : null}
         </View>
       ))}
-    </View>
+    </RuledBox>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  list: {
-    borderWidth: 1,
-    borderColor: palette.hairline,
-    borderRadius: corner.md,
-    backgroundColor: palette.panel
-  },
+const styles = StyleSheet.create({
   fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    alignItems: 'center',
     columnGap: space.sm,
     padding: space.md
   },
-  ruled: { borderTopWidth: 1, borderColor: palette.hairline },
-  words: { flexShrink: 1 }
-}));
+  name: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
+  detail: { width: '100%' }
+});

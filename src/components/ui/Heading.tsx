@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
 import { Text } from './Text';
 
 const LOOKS = {
@@ -8,11 +9,11 @@ const LOOKS = {
   group: { variant: 'eyebrow', tone: 'inkMuted', 'aria-level': 2 }
 } as const;
 
-type Props = { of: keyof typeof LOOKS; children: string };
+type Props = { of: keyof typeof LOOKS; children: string; style?: StyleProp<TextStyle> };
 
-export function Heading({ of, children }: Props): ReactNode {
+export function Heading({ of, children, style }: Props): ReactNode {
   return (
-    <Text role='heading' {...LOOKS[of]}>
+    <Text role='heading' {...LOOKS[of]} style={style}>
       {children}
     </Text>
   );

@@ -5,11 +5,23 @@ import { corner } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-type Props = { icon: IconName; name: string; disabled?: boolean; onPress: () => void };
+type Props = {
+  icon: IconName;
+  name: string;
+  disabled?: boolean;
+  testID?: string;
+  onPress: () => void;
+};
 
-export function IconButton({ icon, name, disabled, onPress }: Props): ReactNode {
+export function IconButton({ icon, name, disabled, testID, onPress }: Props): ReactNode {
   return (
-    <Tappable aria-label={name} disabled={disabled} onPress={onPress} style={styles.button}>
+    <Tappable
+      testID={testID}
+      aria-label={name}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Icon name={icon} color={disabled ? 'track' : 'inkMuted'} />
     </Tappable>
   );

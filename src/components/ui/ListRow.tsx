@@ -11,13 +11,15 @@ import { Text } from './Text';
 type Props = {
   title: string;
   detail?: string;
+  /** A line under the whole row. */
+  note?: { text: string; testID: string };
   icon?: IconName;
   pill?: string;
   testID?: string;
   onPress?: () => void;
 };
 
-export function ListRow({ title, detail, icon, pill, testID, onPress }: Props): ReactNode {
+export function ListRow({ title, detail, note, icon, pill, testID, onPress }: Props): ReactNode {
   const styles = useStyles();
   const Frame = onPress ? Tappable : View;
   return (
@@ -37,6 +39,11 @@ export function ListRow({ title, detail, icon, pill, testID, onPress }: Props): 
       </View>
       {pill ? <Pill>{pill}</Pill> : null}
       {onPress && <Icon name='right' />}
+      {note && (
+        <Text testID={note.testID} variant='small' tone='accentInk' style={styles.note}>
+          {note.text}
+        </Text>
+      )}
     </Frame>
   );
 }
@@ -62,6 +69,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.sm,
     backgroundColor: palette.accentWash
   },
+  note: { width: '100%', marginTop: space.xs },
   // The basis wraps the row before a zoomed page squeezes its words.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 2 * size.touch, gap: space.xs / 2 }
 }));

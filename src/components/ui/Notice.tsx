@@ -6,14 +6,20 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-type Props = { text: string; action: string; onAction: () => void };
+type Props = {
+  text: string;
+  action: string;
+  /** For something to consider, where nothing has gone wrong. */
+  isCalm?: boolean;
+  onAction: () => void;
+};
 
-export function Notice({ text, action, onAction }: Props): ReactNode {
+export function Notice({ text, action, isCalm, onAction }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View role='alert' style={styles.notice}>
+    <View role={isCalm ? undefined : 'alert'} style={[styles.notice, isCalm && styles.calm]}>
       <View style={styles.message}>
-        <Icon name='warning' color='danger' />
+        {!isCalm && <Icon name='warning' color='danger' />}
         <Text style={styles.words}>{text}</Text>
       </View>
       <Button title={action} look='secondary' onPress={onAction} />
@@ -28,6 +34,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.md,
     backgroundColor: palette.dangerWash
   },
+  calm: { backgroundColor: palette.accentWash },
   message: { flexDirection: 'row', gap: space.sm },
   words: { flex: 1 }
 }));

@@ -3,12 +3,13 @@ import { themedStyles } from '../../theme/theming';
 import { corner, space } from '../../theme/tokens';
 import { Text } from './Text';
 
-type Props = { children: ReactNode; small?: boolean };
+type Props = { children: string; small?: boolean; testID?: string };
 
-export function Pill({ children, small }: Props): ReactNode {
+export function Pill({ children, small, testID }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Text
+      testID={testID}
       variant={small ? 'captionStrong' : 'smallStrong'}
       tone='accentInk'
       style={[styles.pill, small && styles.small]}

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import { Island } from './Island';
 
 type Props = {
   /** About the tallest that the children can get. It is measured once and never seen. */
@@ -25,9 +24,9 @@ function MeasuredBox({ tallest, children }: Props): ReactNode {
           {tallest}
         </View>
       )}
-      <Island style={StyleSheet.absoluteFill}>
-        <View onLayout={grow}>{children}</View>
-      </Island>
+      <View onLayout={grow} style={styles.over}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -42,5 +41,6 @@ export function SteadyBox(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  unseen: { opacity: 0 }
+  unseen: { opacity: 0 },
+  over: { position: 'absolute', top: 0, left: 0, right: 0 }
 });

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type GestureResponderEvent, type PointerEvent } from 'react-native';
 import { themedStyles } from '../../theme/theming';
 import { corner, size, space } from '../../theme/tokens';
 import { Icon } from './Icon';
@@ -10,14 +10,21 @@ const REPEAT_MS = 90;
 
 type Props = { icon: 'minus' | 'plus'; name: string; testID: string; onStep: () => void };
 
-/** Steps once on a tap, and again and again while held. A touch that scrolls does neither. */
+/** Steps once on a tap, and again and again while held and not left. A scroll does neither. */
 export function Stepper({ icon, name, testID, onStep }: Props): ReactNode {
   const styles = useStyles();
   const repeater = useRef<ReturnType<typeof setInterval>>(undefined);
   useEffect(() => () => clearInterval(repeater.current), []);
 
   const stopRepeating = (): void => clearInterval(repeater.current);
-  const startRepeating = (): void => {
+  const heldAt = useRef({ x: 0, y: 0 });
+  // In a browser a press outlasts the finger's or the mouse's leaving.
+  const stopIfLeft = ({ nativeEvent: { pageX, pageY } }: PointerEvent): void => {
+    const { x, y } = heldAt.current;
+    if (Math.max(Math.abs(pageX - x), Math.abs(pageY - y)) > size.touch / 2) stopRepeating();
+  };
+  const startRepeating = ({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent): void => {
+    heldAt.current = { x, y };
     stopRepeating();
     onStep();
     repeater.current = setInterval(onStep, REPEAT_MS);
@@ -31,6 +38,9 @@ export function Stepper({ icon, name, testID, onStep }: Props): ReactNode {
       onPress={onStep}
       onLongPress={startRepeating}
       onPressOut={stopRepeating}
+      onPointerMove={stopIfLeft}
+      onPointerLeave={stopRepeating}
+      pressRetentionOffset={0}
       style={styles.target}
     >
       <View style={styles.key}>

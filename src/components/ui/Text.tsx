@@ -7,7 +7,12 @@ import { typeScale } from '../../theme/tokens';
 type TextVariant = keyof typeof variants;
 type Tone = keyof ReturnType<typeof useTones>;
 
-type Props = TextProps & {
+type Props = Omit<TextProps, 'children'> & {
+  /**
+   * One string, which React writes as the element's whole text. A page translator replaces text
+   * nodes, and React would then update or remove ones that are gone.
+   */
+  children: string;
   variant?: TextVariant;
   tone?: Tone;
   /** Gives every digit one width, so that a changing number does not wobble. */

@@ -4,7 +4,7 @@ export const ENGLISH = examsIn('English', [
   {
     id: 'english-language',
     name: 'English Language',
-    nicknames: ['lang', 'aplac', 'language and composition'],
+    nicknames: ['lang', 'aplac', 'language and composition', 'english language and composition'],
     formats: {
       '2025-26': [
         multipleChoice(45, [9, 20]),
@@ -19,7 +19,7 @@ export const ENGLISH = examsIn('English', [
   {
     id: 'english-literature',
     name: 'English Literature',
-    nicknames: ['lit', 'literature and composition'],
+    nicknames: ['lit', 'literature and composition', 'english literature and composition'],
     formats: {
       '2025-26': [
         multipleChoice(55, [9, 20]),

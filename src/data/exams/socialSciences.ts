@@ -46,6 +46,7 @@ export const SOCIAL_SCIENCES = examsIn('Social Sciences', [
       'govt',
       'gopo',
       'american government',
+      'us government and politics',
       'united states government and politics'
     ],
     formats: {
@@ -63,7 +64,7 @@ export const SOCIAL_SCIENCES = examsIn('Social Sciences', [
   {
     id: 'comparative-government',
     name: 'Comparative Government',
-    nicknames: ['comp gov', 'cogo'],
+    nicknames: ['comp gov', 'cogo', 'comparative government and politics'],
     formats: {
       '2025-26': [
         multipleChoice(55, [1, 2]),
@@ -89,6 +90,6 @@ export const SOCIAL_SCIENCES = examsIn('Social Sciences', [
       ]
     },
     cutoffs: { s2: 27, s3: 42, s4: 55, s5: 69 },
-    cutoffRange: { s2: [23.7, 35], s3: [39.8, 50], s4: [49.8, 65], s5: [63.7, 80] }
+    cutoffRange: { s2: [17, 35], s3: [39.8, 50], s4: [49.8, 65], s5: [63.7, 80] }
   }
 ]);

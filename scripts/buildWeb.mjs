@@ -1,0 +1,43 @@
+import { execSync } from 'node:child_process';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { generateSW } from 'workbox-build';
+import './cutFonts.mjs';
+
+const folder = process.argv[2] ?? 'dist';
+/** "", or a sub-path with a slash before it and none after, however it was typed. */
+const base = `/${process.env.BASE_PATH ?? ''}`.replace(/\/+/g, '/').replace(/\/$/, '');
+
+execSync(`npm run expo -- export --platform web --output-dir "${folder}"`, {
+  stdio: 'inherit',
+  env: { ...process.env, BASE_PATH: base }
+});
+
+// The navigation library's header icons, which no screen shows. Some hosts drop a folder called
+// node_modules, and one missing file would keep the service worker from installing.
+await rm(`${folder}/assets`, { recursive: true, force: true });
+// GitHub Pages would leave out _expo/.
+await writeFile(`${folder}/.nojekyll`, '');
+
+// Expo puts the sub-path before its own links, but not before those of public/index.html.
+const page = (await readFile(`${folder}/index.html`, 'utf8')).replace(
+  /(?<=["'])(?=\/(fonts\/|manifest\.json|icon-))/g,
+  base
+);
+await writeFile(`${folder}/index.html`, page);
+
+const { count, warnings } = await generateSW({
+  globDirectory: folder,
+  globPatterns: ['**/*.{html,js,css,woff2,png,ico}', 'manifest.json'],
+  swDest: `${folder}/sw.js`,
+  navigateFallback: 'index.html',
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  clientsClaim: true,
+  skipWaiting: true,
+  cleanupOutdatedCaches: true
+});
+if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+// Many static hosts serve this for an unknown path, which makes deep links work on a first visit.
+await writeFile(`${folder}/404.html`, page);
+console.log(`The service worker keeps ${count} files for offline use.`);

@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import type { Section } from '../../data/types';
+import { useDraftStore } from '../../hooks/useDraft';
+import type { KeptInView } from '../../hooks/useKeptInView';
+import { fieldTextOf } from '../../lib/draft';
+import { useFields, type Fields } from '../ui/useFields';
+
+export const LABEL_FIELD = 'label';
+
+export type RowFields = Pick<Fields, 'refFor'> & {
+  reveal: (name: string) => void;
+  enter: (section: Section) => void;
+  /** Goes on to the next row, or from the last to the label. */
+  enterAfter: (section: Section) => void;
+};
+
+/** The way through the Calculator's fields. */
+export function useRowFields(view: KeptInView): RowFields {
+  const store = useDraftStore();
+  const fields = useFields();
+  return useMemo(() => {
+    const reveal = (name: string): void => view.reveal(fields.get(name));
+    const enter = (section: Section): void => {
+      fields.enter(section.id, fieldTextOf(store.getState(), section));
+      // A field that had the focus already gets no focus event.
+      reveal(section.id);
+    };
+    const enterAfter = (section: Section): void => {
+      const { format, label } = store.getState();
+      const next = format.sections[format.sections.indexOf(section) + 1];
+      if (next) enter(next);
+      else fields.enter(LABEL_FIELD, label);
+    };
+    return { refFor: fields.refFor, reveal, enter, enterAfter };
+  }, [fields, store, view]);
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Format, PracticeTest } from '../../data/types';
+import { useTestPlan } from '../../hooks/useTestPlan';
+import { gainOn } from '../../lib/planLines';
+import { planTitle } from '../../lib/planWording';
+import { rawOf } from '../../lib/score';
+import { space } from '../../theme/tokens';
+import { FactList } from '../ui/FactList';
+import { GoalChips } from './GoalChips';
+import { PlanFrame, PlanHeading } from './PlanFrame';
+import { PlanLines } from './PlanLines';
+
+type Props = { test: PracticeTest; format: Format };
+
+/** A saved test's plan for the exam's present goal, and its rows with their targets. */
+export function SavedPlan({ test, format }: Props): ReactNode {
+  const plan = useTestPlan(test);
+  const done = format.sections.map((section) => {
+    const value = rawOf(test.raw, section.id);
+    const gain = gainOn(plan?.lines ?? [], section);
+    return {
+      name: section.name,
+      value: `${value} / ${section.maxRaw}`,
+      badge: gain > 0 ? `Aim for ${value + gain}` : undefined,
+      testID: `result-${section.id}`
+    };
+  });
+  return (
+    <View style={styles.plan}>
+      {/* Above the lines, whose height varies, so that no chip moves under a finger. */}
+      <GoalChips examId={test.examId} />
+      <PlanFrame hasRoutes={format.leftOut.length === 0}>
+        <View testID='plan'>
+          <PlanHeading title={planTitle(plan)} />
+          <PlanLines plan={plan} />
+        </View>
+      </PlanFrame>
+      <FactList
+        facts={[...done, ...format.leftOut.map(({ name }) => ({ name, value: 'Not done' }))]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plan: { gap: space.md }
+});

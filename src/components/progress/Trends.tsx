@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import type { PracticeTest } from '../../data/types';
+import { sectionTrends, trendText } from '../../lib/trends';
+import { FactList } from '../ui/FactList';
+import { Group } from '../ui/Group';
+
+export function Trends({ tests }: { tests: readonly PracticeTest[] }): ReactNode {
+  const facts = sectionTrends(tests).map((trend) => ({
+    name: trend.section.name,
+    value: trendText(trend),
+    testID: `trend-${trend.id}`
+  }));
+  return (
+    facts.length > 0 && (
+      <Group title='Last three results'>
+        <FactList facts={facts} />
+      </Group>
+    )
+  );
+}

@@ -1,2 +1,0 @@
-/** An installed app already has its code and keeps its storage. */
-export function useKeptOffline(): void {}

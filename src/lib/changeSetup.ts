@@ -1,0 +1,46 @@
+import type { Section, Setup } from '../data/types';
+import { finishTyping, typeValue, valueOf, type Draft } from './draft';
+import { formatOf, ofKind, rowsOf, taskOf, TOTAL_ID } from './format';
+import { rawOf } from './score';
+
+/** The draft on another paper, with the values that still mean the same. */
+export function changeSetup(draft: Draft, setup: Setup): Draft {
+  const { exam } = draft;
+  const format = formatOf(exam, setup);
+  if (format === draft.format) return draft;
+
+  const shelved = { ...draft.shelved };
+  // A number that was over one maximum may be within the next.
+  for (const row of draft.format.sections)
+    shelved[taskOf(row)] = draft.typed[row.id]?.unclamped ?? valueOf(draft, row);
+  const sumOf = (tasks: readonly Section[]): number =>
+    tasks.reduce((sum, task) => sum + rawOf(shelved, taskOf(task)), 0);
+  const before = ofKind('fr', draft.format.sections);
+  const after = ofKind('fr', rowsOf(exam, setup));
+  const [wasTotal, isTotal] = [draft.setup, setup].map(
+    ({ paper }) => paper.freeResponsePoints !== undefined
+  );
+  // One total starts from the tasks' sum, and the tasks come back only if they still add up to it.
+  if (before.length > 0 && wasTotal !== isTotal && sumOf(before) !== sumOf(after)) {
+    const total = sumOf(before);
+    for (const task of after) shelved[taskOf(task)] = task.id === TOTAL_ID ? total : 0;
+  }
+
+  let changed: Draft = { ...draft, setup, format, shelved, raw: {}, typed: {} };
+  for (const row of format.sections) {
+    const value = rawOf(shelved, taskOf(row));
+    const isSameRow = draft.format.sections.some(
+      (earlier) => taskOf(earlier) === taskOf(row) && earlier.maxRaw === row.maxRaw
+    );
+    const entry = draft.typed[row.id];
+    const isKept = isSameRow || (entry?.slip === 'notWhole' && row.kind === 'mc');
+    changed = {
+      ...changed,
+      raw: { ...changed.raw, [row.id]: Math.min(value, row.maxRaw) },
+      typed: { ...changed.typed, [row.id]: isKept ? entry : undefined }
+    };
+    if (!isKept && value > row.maxRaw)
+      changed = finishTyping(typeValue(changed, row, `${value}`), row);
+  }
+  return changed;
+}

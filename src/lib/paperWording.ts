@@ -1,0 +1,45 @@
+import type { Exam, Format, FormatYear, Section, Setup } from '../data/types';
+import { formatOf, ofKind, publishedCount } from './format';
+import { countText, dotted } from './wording';
+
+export const KIND_NAMES: Record<Section['kind'], string> = {
+  mc: 'Multiple choice',
+  fr: 'Free response'
+};
+
+export const WHOLE_EXAM = 'Whole exam';
+export const REST_ASSUMED = 'If the rest goes as well';
+
+export function yearText(year: string): string {
+  return year === '2026-27' ? 'May 2027' : year.replace('-', '–');
+}
+
+export function yearChoiceText(exam: Exam, year: FormatYear): string {
+  return dotted(yearText(year), countText(publishedCount(exam, year, 'mc'), 'question'));
+}
+
+export function partsText({ sections, leftOut }: Format): string {
+  const [first, second] = sections;
+  if (!first || leftOut.length === 0) return WHOLE_EXAM;
+  const isOneKind = ofKind(first.kind, sections).length === sections.length;
+  if (isOneKind && ofKind(first.kind, leftOut).length === 0)
+    return `${KIND_NAMES[first.kind]} only`;
+  return second
+    ? `${sections.length} of ${sections.length + leftOut.length} sections`
+    : `${first.name} only`;
+}
+
+/** The settings other than the parts done, where they differ from the default. */
+export function settingsText({
+  paper: { questions, freeResponsePoints, worksheet }
+}: Setup): string {
+  return dotted(
+    questions !== undefined && countText(questions, 'question'),
+    freeResponsePoints !== undefined && countText(freeResponsePoints, 'free-response point'),
+    worksheet && 'Worksheet cutoffs'
+  );
+}
+
+export function paperText(exam: Exam, setup: Setup): string {
+  return dotted(partsText(formatOf(exam, setup)), settingsText(setup));
+}
