@@ -197,6 +197,26 @@ test('"12.5" stays as typed in a row of 7', async ({ app, page }) => {
   await expect(app.id('value-dbq')).toHaveValue('12.5');
 });
 
+test('typing that begins in the first frame reaches the rows below', async ({ app, page }) => {
+  await app.open('/exams');
+  const rowsSeen = page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const count = () => document.querySelectorAll('[data-testid^=value-]').length;
+        new MutationObserver(async (_, observer) => {
+          const before = count();
+          if (before === 0) return;
+          observer.disconnect();
+          document.querySelector('[data-testid=value-mc]').focus();
+          await null;
+          resolve([before, count()]);
+        }).observe(document.body, { childList: true, subtree: true });
+      })
+  );
+  await app.tap('exam-us-history');
+  expect(await rowsSeen).toEqual([1, 6]);
+});
+
 test("any script's digits count", async ({ app, page }) => {
   for (const digits of ['٣٤', '۳۴', '३४']) {
     await app.id('value-mc').fill(digits);

@@ -110,6 +110,7 @@ for (const [size, width, height] of SIZES) {
 
 test('the layout check notices a fault', async ({ app, page }) => {
   await app.open('/calculator/biology');
+  await app.id('label').waitFor();
   await page.addStyleTag({
     content:
       '[data-testid=reset] { right: -30px !important } [data-testid=label] { min-height: 0 !important; height: 20px; margin-top: -30px }'

@@ -8,14 +8,19 @@ import { Screen, ScreenBody } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { EXAMS } from '../data/catalog';
 import type { Exam } from '../data/types';
+import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
 import { searchExams, shelveExams } from '../lib/search';
 import { countText } from '../lib/wording';
 import type { ScreenProps } from '../navigation/types';
 import { usePreferences } from '../store/preferences';
 import { space } from '../theme/tokens';
 
+/** About a phone's screenful, with the headings. */
+const FIRST_ROWS = 9;
+
 export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
   const [query, setQuery] = useState('');
+  const isFirstFrame = useIsFirstFrame();
   const examPrefs = usePreferences((state) => state.examPrefs);
   const pick = useCallback(
     ({ id }: Exam) => navigation.navigate('Calculator', { examId: id }),
@@ -65,7 +70,7 @@ export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
           )}
         </Announced>
       </View>
-      <ScreenBody>{rows}</ScreenBody>
+      <ScreenBody>{isFirstFrame ? rows.slice(0, FIRST_ROWS) : rows}</ScreenBody>
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import { GoalChips } from '../components/plan/GoalChips';
 import { ExamProgress } from '../components/progress/ExamProgress';
 import { ExamSwitch } from '../components/progress/ExamSwitch';
@@ -8,12 +7,13 @@ import { StorageNotices } from '../components/shell/StorageNotices';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen, ScreenBody } from '../components/ui/Screen';
 import { findExam } from '../data/catalog';
+import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
 import { examHistories } from '../lib/history';
 import type { ScreenProps } from '../navigation/types';
 import { useSavedTests } from '../store/savedTests';
 
 export function ProgressScreen({ navigation, route }: ScreenProps<'Progress'>): ReactNode {
-  const isFocused = useIsFocused();
+  const isFirstFrame = useIsFirstFrame();
   const tests = useSavedTests((state) => state.tests);
   const hasReadFailed = useSavedTests((state) => state.hasReadFailed);
   const histories = useMemo(() => examHistories(tests), [tests]);
@@ -26,13 +26,13 @@ export function ProgressScreen({ navigation, route }: ScreenProps<'Progress'>): 
   const examId = namedId ?? histories[0]?.examId;
   // Opened on the most recently tested exam, it stays on that one whatever is edited.
   useEffect(() => {
-    if (examId !== namedId) navigation.setParams({ examId });
-  }, [examId, namedId, navigation]);
+    if (examId !== namedId && !isFirstFrame) navigation.setParams({ examId });
+  }, [examId, namedId, isFirstFrame, navigation]);
 
   const exam = examId === undefined ? undefined : findExam(examId);
   const history = histories.find((candidate) => candidate.examId === examId);
   if (examId !== undefined && !exam) {
-    return isFocused && <Redirect to='Progress' reason="That exam wasn't found." />;
+    return <Redirect to='Progress' reason="That exam wasn't found." />;
   }
 
   const top = (
@@ -66,7 +66,7 @@ export function ProgressScreen({ navigation, route }: ScreenProps<'Progress'>): 
               }
             />
           )}
-          {exam && <GoalChips examId={exam.id} isHidden={!isFocused} />}
+          {exam && <GoalChips examId={exam.id} />}
         </ScreenBody>
       )}
     </Screen>

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDraft } from '../../hooks/useDraft';
 import { useKeptInView } from '../../hooks/useKeptInView';
 import { useRoom } from '../../hooks/useRoom';
-import { taskOf } from '../../lib/format';
 import { space } from '../../theme/tokens';
 import { PaperTitle } from '../paper/PaperTitle';
 import { YearChoice } from '../paper/YearChoice';
@@ -16,8 +15,8 @@ import { LabelAndDate } from './LabelAndDate';
 import { LivePlan } from './LivePlan';
 import { LiveOutlookCard, LiveScoreCard } from './LiveScoreCard';
 import { RESET_WIDTH, ResetButton } from './ResetButton';
+import { Rows } from './Rows';
 import { SaveButtons } from './SaveButtons';
-import { SectionRow } from './SectionRow';
 import { useRowFields } from './useRowFields';
 import { Workings } from './Workings';
 
@@ -59,30 +58,24 @@ export function Calculator({ onClose, onSaved }: Props): ReactNode {
           <View style={[styles.rows, margins]}>
             {isNarrow && <PaperTitle />}
             <YearChoice />
-            {format.sections.map((section) => (
-              <SectionRow
-                key={taskOf(section)}
-                section={section}
+            <Rows sections={format.sections} fields={fields} isNarrow={isNarrow}>
+              <LabelAndDate
                 fields={fields}
                 isNarrow={isNarrow}
+                onDone={() => saveButton.current?.focus()}
               />
-            ))}
-            <LabelAndDate
-              fields={fields}
-              isNarrow={isNarrow}
-              onDone={() => saveButton.current?.focus()}
-            />
-            {isTight && (
-              <View style={styles.unpinned}>
-                {isCramped && save}
-                {isMinimal && <LiveOutlookCard table={format.table} />}
-                <DraftGoal />
-                {plan}
-              </View>
-            )}
-            <Disclosure title='How this is worked out'>
-              <Workings />
-            </Disclosure>
+              {isTight && (
+                <View style={styles.unpinned}>
+                  {isCramped && save}
+                  {isMinimal && <LiveOutlookCard table={format.table} />}
+                  <DraftGoal />
+                  {plan}
+                </View>
+              )}
+              <Disclosure title='How this is worked out'>
+                <Workings />
+              </Disclosure>
+            </Rows>
           </View>
           {isCramped && reset}
         </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { isLabelTooLong } from '../../lib/draft';
 import { MAX_LABEL_LENGTH } from '../../lib/labels';
@@ -32,7 +32,12 @@ export function LabelAndDate({ fields, isNarrow, onDone }: Props): ReactNode {
           value={label}
           onFocus={() => fields.reveal(LABEL_FIELD)}
           onChangeText={(text) => store.setState({ label: text })}
-          onSubmitEditing={onDone}
+          // A browser's own blur waits on a timer, which can fire during a fast typist's next label.
+          blurOnSubmit={false}
+          onSubmitEditing={() => {
+            Keyboard.dismiss();
+            onDone();
+          }}
           style={!isNarrow && styles.label}
         />
         <DateButton />

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
-import { useDraftPlan } from '../../hooks/useDraftPlan';
 import { touch } from '../../lib/draft';
 import { nextStepText, planTitle, wordiestPlan } from '../../lib/planWording';
 import type { IconName } from '../../theme/icons';
@@ -10,15 +9,20 @@ import { PlanFrame, PlanHeading } from '../plan/PlanFrame';
 import { PlanLines } from '../plan/PlanLines';
 import { SteadyBox } from '../ui/SteadyBox';
 import { Tappable } from '../ui/Tappable';
+import { useDraftPlan } from './DraftPlan';
 
 type Props = { isOpen: boolean; onToggle: () => void };
 
-function LiveHeading({ icon }: { icon?: IconName }): ReactNode {
-  return <PlanHeading title={useDraftPlan(planTitle)} icon={icon} />;
-}
+type AdviceProps = { icon?: IconName; most?: number };
 
-function LiveLines({ most }: { most?: number }): ReactNode {
-  return <PlanLines plan={useDraftPlan((plan) => plan)} most={most} />;
+function LiveAdvice({ icon, most }: AdviceProps): ReactNode {
+  const plan = useDraftPlan();
+  return (
+    <>
+      <PlanHeading title={planTitle(plan)} icon={icon} />
+      <PlanLines plan={plan} most={most} />
+    </>
+  );
 }
 
 export function LivePlan({ isOpen, onToggle }: Props): ReactNode {
@@ -38,8 +42,7 @@ export function LivePlan({ isOpen, onToggle }: Props): ReactNode {
         </>
       }
     >
-      <LiveHeading icon={icon} />
-      <LiveLines most={most} />
+      <LiveAdvice icon={icon} most={most} />
     </SteadyBox>
   );
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
 import { GOALS } from '../../lib/plan';
 import { changeExamPref, useGoal } from '../../store/preferences';
 import { reportWrite } from '../../store/toast';
@@ -9,19 +10,19 @@ import { Text } from '../ui/Text';
 
 type Props = {
   examId: string;
-  /** A hidden screen gives up the test IDs, which name the chips on show. */
-  isHidden?: boolean;
   /** Without the word "Goal". */
   isBare?: boolean;
   onChoose?: () => void;
 };
 
-export function GoalChips({ examId, isHidden, isBare, onChoose }: Props): ReactNode {
+export function GoalChips({ examId, isBare, onChoose }: Props): ReactNode {
+  // A covered screen gives up the test IDs, which name the chips on show.
+  const isFocused = useIsFocused();
   const choices = GOALS.map((goal) => ({
     value: goal,
     title: `${goal}`,
     name: `Goal ${goal}`,
-    testID: isHidden ? undefined : `goal-${goal}`
+    testID: isFocused ? `goal-${goal}` : undefined
   }));
   return (
     <View style={styles.goal}>

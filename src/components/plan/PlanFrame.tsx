@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRoom } from '../../hooks/useRoom';
 import { ROUTE_NAMES } from '../../lib/planWording';
@@ -12,7 +12,9 @@ import { Text } from '../ui/Text';
 
 const HEADING_HEIGHT = 28;
 
-export function PlanHeading({ title, icon }: { title: string; icon?: IconName }): ReactNode {
+type HeadingProps = { title: string; icon?: IconName };
+
+export const PlanHeading = memo(function PlanHeading({ title, icon }: HeadingProps): ReactNode {
   return (
     <View style={styles.heading}>
       <Text variant='eyebrow' tone='accentInk' style={styles.words}>
@@ -21,7 +23,7 @@ export function PlanHeading({ title, icon }: { title: string; icon?: IconName })
       {icon && <Icon name={icon} />}
     </View>
   );
-}
+});
 
 type Props = {
   /** Part of an exam has one plan, whichever the route. */

@@ -1,6 +1,7 @@
 import { startTransition, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Exam, PracticeTest } from '../../data/types';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { historyOf } from '../../lib/history';
 import { labelFilter } from '../../lib/labels';
 import { countText } from '../../lib/wording';
@@ -11,6 +12,7 @@ import { Heading } from '../ui/Heading';
 import { Text } from '../ui/Text';
 import { Overview } from './Overview';
 import { TestList } from './TestList';
+import { Trends } from './Trends';
 
 /** Fewer tests than this are quicker to look through than to filter. */
 const FILTERED_FROM = 10;
@@ -45,6 +47,7 @@ function LabelFilter({ onChange }: { onChange: (text: string) => void }): ReactN
 
 /** One exam's summary, chart, trends and list, all for the tests that pass the label filter. */
 export function ExamProgress({ exam, tests, top, onOpen }: Props): ReactNode {
+  const isFirstFrame = useIsFirstFrame();
   const [wanted, setWanted] = useState('');
   const filter = useMemo(() => labelFilter(tests), [tests]);
   const shown = useMemo(() => filter(wanted), [filter, wanted]);
@@ -62,12 +65,17 @@ export function ExamProgress({ exam, tests, top, onOpen }: Props): ReactNode {
       ) : (
         <Text tone='inkMuted'>No label matches that.</Text>
       )}
-      <Announced words={count}>
-        <Heading of='block'>{count}</Heading>
-      </Announced>
+      {!isFirstFrame && (
+        <>
+          <Trends tests={shown} />
+          <Announced words={count}>
+            <Heading of='block'>{count}</Heading>
+          </Announced>
+        </>
+      )}
     </View>
   );
-  return <TestList tests={shown} header={header} onOpen={onOpen} />;
+  return <TestList tests={isFirstFrame ? [] : shown} header={header} onOpen={onOpen} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import type { Exam } from '../../data/types';
 import type { ExamHistory } from '../../lib/history';
 import { progressSummaryText } from '../../lib/testWording';
 import { GoalChips } from '../plan/GoalChips';
 import { Text } from '../ui/Text';
 import { ProgressChart } from './ProgressChart';
-import { Trends } from './Trends';
 
 type Props = { exam: Exam; history: ExamHistory };
 
@@ -17,8 +15,7 @@ export const Overview = memo(function Overview({ exam, history }: Props): ReactN
         {progressSummaryText(history)}
       </Text>
       <ProgressChart exam={exam} history={history} />
-      <GoalChips examId={exam.id} isHidden={!useIsFocused()} />
-      <Trends tests={history.tests} />
+      <GoalChips examId={exam.id} />
     </>
   );
 });

@@ -46,7 +46,7 @@ export function TestList({ tests, header, onOpen }: Props): ReactNode {
       ListHeaderComponent={header}
       keyboardShouldPersistTaps='handled'
       initialNumToRender={6}
-      windowSize={7}
+      windowSize={5}
       contentContainerStyle={styles.list}
     />
   );

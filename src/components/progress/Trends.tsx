@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { PracticeTest } from '../../data/types';
 import { sectionTrends, trendText } from '../../lib/trends';
 import { FactList } from '../ui/FactList';
 import { Group } from '../ui/Group';
 
-export function Trends({ tests }: { tests: readonly PracticeTest[] }): ReactNode {
+type Props = { tests: readonly PracticeTest[] };
+
+export const Trends = memo(function Trends({ tests }: Props): ReactNode {
   const facts = sectionTrends(tests).map((trend) => ({
     name: trend.section.name,
     value: trendText(trend),
@@ -17,4 +19,4 @@ export function Trends({ tests }: { tests: readonly PracticeTest[] }): ReactNode
       </Group>
     )
   );
-}
+});

@@ -24,11 +24,7 @@ export function SavedScoreCard({ test, caption, testID, onPress }: Props): React
   const scores = { scoreLow: test.scoreLow, scoreHigh: test.scoreHigh };
   const { table } = formatOfTest(test) ?? formatOf(examWithId(test.examId));
   const notes = [savedPaperText(test), isPart(test) && REST_ASSUMED].filter(Boolean).join('\n');
-  const day = (
-    <Text variant='small' tone='onAccent' style={!isNarrow && styles.right}>
-      {dayText(test.takenOn)}
-    </Text>
-  );
+  const aside = !isNarrow && styles.right;
   return (
     <LeadCard isCompact={isNarrow} testID={testID} onPress={onPress}>
       <Text variant='smallStrong' tone='onAccent' style={styles.spaced}>
@@ -39,13 +35,18 @@ export function SavedScoreCard({ test, caption, testID, onPress }: Props): React
           {notes}
         </Text>
       ) : null}
-      <ScoreHeadline score={<ScoreNumerals {...scores} isCompact={isNarrow} />} isNarrow={isNarrow}>
-        <Text variant={isNarrow ? 'small' : 'figure'} tone='onAccent' style={styles.right}>
+      <ScoreHeadline
+        score={<ScoreNumerals {...scores} isCompact={isNarrow} />}
+        isNarrow={isNarrow}
+        isStacked={isNarrow}
+      >
+        <Text variant={isNarrow ? 'small' : 'figure'} tone='onAccent' style={aside}>
           {percentText(test.composite)}
         </Text>
-        {!isNarrow && day}
+        <Text variant='small' tone='onAccent' style={aside}>
+          {dayText(test.takenOn)}
+        </Text>
       </ScoreHeadline>
-      {isNarrow && day}
       <ScoreScale table={table} {...scores}>
         <ScaleMarker composite={test.composite} />
       </ScoreScale>

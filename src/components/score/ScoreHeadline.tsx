@@ -3,20 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 
-type Props = { score: ReactNode; isNarrow: boolean; children: ReactNode };
+type Props = { score: ReactNode; isNarrow: boolean; isStacked?: boolean; children: ReactNode };
 
 /** The score on the left; the composite, and a line under it, on the right. Each has its caption. */
-export function ScoreHeadline({ score, isNarrow, children }: Props): ReactNode {
+export function ScoreHeadline({ score, isNarrow, isStacked, children }: Props): ReactNode {
   return (
-    <View style={styles.headline}>
+    <View style={!isStacked && styles.headline}>
       <View>
         <Text variant='caption' tone='onAccent' maxFontSizeMultiplier={2}>
           {isNarrow ? 'Predicted' : 'Predicted score'}
         </Text>
         {score}
       </View>
-      <View style={styles.aside}>
-        <Text variant='caption' tone='onAccent' maxFontSizeMultiplier={2} style={styles.caption}>
+      <View style={!isStacked && styles.aside}>
+        <Text
+          variant='caption'
+          tone='onAccent'
+          maxFontSizeMultiplier={2}
+          style={!isStacked && styles.caption}
+        >
           Composite
         </Text>
         {children}

@@ -1,5 +1,8 @@
 import { BackHandler } from 'react-native';
 
+/** Android asks its newest listener first, so nothing need be set up. */
+export function listenForBack(): void {}
+
 /** Until the returned function is called, Back calls `onBack` in place of leaving the screen. */
 export function holdBack(onBack: () => void): () => void {
   const listener = BackHandler.addEventListener('hardwareBackPress', () => {

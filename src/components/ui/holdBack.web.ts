@@ -1,13 +1,15 @@
 const holds: { onBack: () => void; state: unknown; url: string }[] = [];
 
-// Added on import, to run ahead of the navigator's listener. A tab navigator cannot refuse to go back.
-addEventListener('popstate', (event) => {
-  const hold = holds.at(-1);
-  if (!hold) return;
-  event.stopImmediatePropagation();
-  history.pushState(hold.state, '', hold.url);
-  hold.onBack();
-});
+/** Call at launch, to hear Back ahead of the tab navigator, which cannot refuse it. */
+export function listenForBack(): void {
+  addEventListener('popstate', (event) => {
+    const hold = holds.at(-1);
+    if (!hold) return;
+    event.stopImmediatePropagation();
+    history.pushState(hold.state, '', hold.url);
+    hold.onBack();
+  });
+}
 
 export function holdBack(onBack: () => void): () => void {
   const hold = { onBack, state: history.state, url: location.href };
