@@ -1,7 +1,10 @@
-import { rawFrom } from '../../testing/papers';
+import * as fc from 'fast-check';
+import { anyPaper } from '../../testing/arbitraries';
+import { FORMATS, rawFrom } from '../../testing/papers';
 import { examWithId } from '../data/catalog';
-import { changeSetup } from './changeSetup';
+import { changeSetup, setupInYear } from './changeSetup';
 import { firstSlip, newDraft, setValue, typeValue } from './draft';
+import { yearsOf } from './format';
 import { inYear } from './paper';
 
 function filled(examId, values) {
@@ -10,7 +13,7 @@ function filled(examId, values) {
 }
 
 const onPaper = (draft, paper) => changeSetup(draft, { year: draft.setup.year, paper });
-const toYear = (draft, year) => changeSetup(draft, inYear(draft.exam, draft.setup, year));
+const toYear = (draft, year) => changeSetup(draft, setupInYear(draft, year));
 const values = ({ raw }) => Object.values(raw);
 
 test('a value above a new maximum is treated like a typed one, and comes back with the old maximum', () => {
@@ -65,4 +68,39 @@ test.each([
   expect(inYear(examWithId('statistics'), { year: '2026-27', paper }, '2025-26').paper).toEqual(
     expected
   );
+});
+
+test('one total starts from the sum of tasks that were left out meanwhile', () => {
+  const leftOut = ['frq1', 'frq2', 'frq3', 'frq4'];
+  const part = onPaper(filled('physics-1', [30, 5, 6, 7, 4]), { leftOut });
+  const totalled = onPaper(part, { freeResponsePoints: 40 });
+  expect(totalled.raw).toEqual({ mc: 30, fr: 22 });
+  expect(values(onPaper(totalled, {}))).toEqual([30, 5, 6, 7, 4]);
+});
+
+test.each(FORMATS.filter(({ exam }) => yearsOf(exam).length > 1))(
+  '$name: a look at the other year and back changes neither the paper nor its marks',
+  (bundled) => {
+    const { exam } = bundled;
+    fc.assert(
+      fc.property(anyPaper(bundled), ({ setup, raw }) => {
+        const draft = { ...newDraft(exam, setup), raw };
+        for (const year of yearsOf(exam)) {
+          const back = toYear(toYear(draft, year), setup.year);
+          expect([back.setup, back.raw]).toEqual([setup, raw]);
+        }
+      })
+    );
+  }
+);
+
+test.each([
+  ['calculus-ab', '2025-26', { questions: 42 }],
+  ['statistics', '2026-27', { freeResponsePoints: 40 }],
+  ['statistics', '2026-27', { leftOut: ['frq3', 'frq4'] }]
+])('%s of %s with %j outlasts a year that has no such setting', (examId, year, paper) => {
+  const blank = newDraft(examWithId(examId), { year, paper });
+  const draft = { ...blank, raw: rawFrom(blank.format, [30, 5]) };
+  const back = toYear(toYear(draft, year === '2025-26' ? '2026-27' : '2025-26'), year);
+  expect([back.setup.paper, back.raw]).toEqual([paper, draft.raw]);
 });

@@ -1,6 +1,7 @@
-import type { Section, Setup } from '../data/types';
+import type { FormatYear, Section, Setup } from '../data/types';
 import { finishTyping, typeValue, valueOf, type Draft } from './draft';
-import { formatOf, ofKind, rowsOf, taskOf, TOTAL_ID } from './format';
+import { canTotal, formatOf, ofKind, rowsOf, taskOf, TOTAL_ID } from './format';
+import { inYear } from './paper';
 import { rawOf } from './score';
 
 /** The draft on another paper, with the values that still mean the same. */
@@ -15,18 +16,29 @@ export function changeSetup(draft: Draft, setup: Setup): Draft {
     shelved[taskOf(row)] = draft.typed[row.id]?.unclamped ?? valueOf(draft, row);
   const sumOf = (tasks: readonly Section[]): number =>
     tasks.reduce((sum, task) => sum + rawOf(shelved, taskOf(task)), 0);
-  const before = ofKind('fr', draft.format.sections);
+  const done = ofKind('fr', draft.format.sections);
+  const before = done.length > 0 ? done : ofKind('fr', draft.format.leftOut);
   const after = ofKind('fr', rowsOf(exam, setup));
   const [wasTotal, isTotal] = [draft.setup, setup].map(
     ({ paper }) => paper.freeResponsePoints !== undefined
   );
+  const hasSameTasks = canTotal(exam, draft.setup.year) && canTotal(exam, setup.year);
   // One total starts from the tasks' sum, and the tasks come back only if they still add up to it.
-  if (before.length > 0 && wasTotal !== isTotal && sumOf(before) !== sumOf(after)) {
+  if (hasSameTasks && wasTotal !== isTotal && sumOf(before) !== sumOf(after)) {
     const total = sumOf(before);
     for (const task of after) shelved[taskOf(task)] = task.id === TOTAL_ID ? total : 0;
   }
 
-  let changed: Draft = { ...draft, setup, format, shelved, raw: {}, typed: {} };
+  let changed: Draft = {
+    ...draft,
+    setup,
+    format,
+    shelved,
+    raw: {},
+    typed: {},
+    beforeYear: setup.year === draft.setup.year ? undefined : draft.setup,
+    setForClass: undefined
+  };
   for (const row of format.sections) {
     const value = rawOf(shelved, taskOf(row));
     const isSameRow = draft.format.sections.some(
@@ -43,4 +55,9 @@ export function changeSetup(draft: Draft, setup: Setup): Draft {
       changed = finishTyping(typeValue(changed, row, `${value}`), row);
   }
   return changed;
+}
+
+/** The draft's paper in another year. Going straight back gives the paper that was left. */
+export function setupInYear({ exam, setup, beforeYear }: Draft, year: FormatYear): Setup {
+  return beforeYear?.year === year ? beforeYear : inYear(exam, setup, year);
 }

@@ -23,6 +23,10 @@ export type Draft = {
   raw: RawScores;
   /** The values of rows that a setting has taken away, by task, for a change of mind. */
   shelved: RawScores;
+  /** The paper before the last change of year, which may have had settings that this year lacks. */
+  beforeYear?: Setup;
+  /** The paper that was set, while "Leave it out" has narrowed it for one student. */
+  setForClass?: Setup;
   /** The rows last set by typing, by section id. */
   typed: Readonly<Record<string, { text: string; slip?: Slip; unclamped?: number } | undefined>>;
   label: string;
@@ -52,6 +56,8 @@ export function newDraft(exam: Exam, setup: Setup = DEFAULT_SETUP): Draft {
     format,
     raw: rawFor(format, {}),
     shelved: {},
+    beforeYear: undefined,
+    setForClass: undefined,
     typed: {},
     label: '',
     takenOn: null,
@@ -146,8 +152,8 @@ export function dayTaken({ takenOn, stored }: Draft, today: Day): Day {
 
 /** Outside Edit the label goes too, so that the next student is not saved under the last one's name. */
 export function reset(draft: Draft): Draft {
-  const { exam, setup, takenOn, label, isEdit, stored } = draft;
-  return { ...newDraft(exam, setup), takenOn, ...(isEdit && { label, isEdit, stored }) };
+  const { exam, setup, setForClass = setup, takenOn, label, isEdit, stored } = draft;
+  return { ...newDraft(exam, setForClass), takenOn, ...(isEdit && { label, isEdit, stored }) };
 }
 
 export function hasMarks({ raw }: Draft): boolean {

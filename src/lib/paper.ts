@@ -20,9 +20,7 @@ export function tidied(exam: Exam, { year, paper }: Setup): Setup {
   return {
     year,
     paper: {
-      ...(questions &&
-        !leftOut.includes('mc') &&
-        questions !== publishedCount(exam, year, 'mc') && { questions }),
+      ...(questions && questions !== publishedCount(exam, year, 'mc') && { questions }),
       ...(freeResponsePoints && { freeResponsePoints }),
       ...(leftOut.length > 0 && { leftOut }),
       ...(worksheet && { worksheet: { total: worksheet.total, cutoffs: worksheet.cutoffs } })

@@ -4,6 +4,7 @@ import { FORMATS } from '../../testing/papers';
 import { examWithId } from '../data/catalog';
 import { canTotal, DEFAULT_SETUP } from './format';
 import { formFor, readForm, withOneTotal } from './paperForm';
+import { paperText } from './paperWording';
 
 const exam = examWithId('calculus-ab');
 const WORKSHEET = {
@@ -82,4 +83,28 @@ test.each(FORMATS)('the sheet gives back any settings of $name unchanged', (bund
     }),
     { numRuns: 50 }
   );
+});
+
+test('a question count outlasts leaving multiple choice out, and a bad one out of sight is dropped', () => {
+  const chemistry = examWithId('chemistry');
+  const form = {
+    ...formFor(chemistry, { year: '2025-26', paper: { questions: 50 } }),
+    leftOut: ['mc']
+  };
+  const { setup } = readForm(chemistry, form);
+  expect(paperText(chemistry, setup)).toBe('Free response only');
+  expect(readForm(chemistry, { ...formFor(chemistry, setup), leftOut: [] }).setup.paper).toEqual({
+    questions: 50
+  });
+  const blank = { ...form, texts: { ...form.texts, questions: '' } };
+  expect(readForm(chemistry, blank).setup.paper).toEqual({ leftOut: ['mc'] });
+});
+
+test('one total of some tasks is out of their points, and unticking it brings the part back', () => {
+  const calculus = examWithId('calculus-ab');
+  const paper = { leftOut: ['frq3', 'frq4', 'frq5', 'frq6'] };
+  const form = formFor(calculus, { year: '2025-26', paper });
+  const totalled = withOneTotal(calculus, form, true);
+  expect(readForm(calculus, totalled).setup.paper).toEqual({ freeResponsePoints: 18 });
+  expect(withOneTotal(calculus, totalled, false)).toEqual(form);
 });

@@ -1,5 +1,5 @@
 import type { Exam, FormatYear, Section, Setup, Worksheet } from '../data/types';
-import { publishedCount, rowsOf } from './format';
+import { ofKind, publishedCount, rowsOf } from './format';
 import { PAPER_LIMITS, stillLeftOut, tidied } from './paper';
 import { parseWholeNumber } from './typing';
 
@@ -18,6 +18,8 @@ export type PaperForm = {
   year: FormatYear;
   leftOut: readonly string[];
   isOneTotal: boolean;
+  /** The tasks that were left out when one total was ticked, for a change of mind. */
+  undoneTasks?: readonly string[];
   hasWorksheet: boolean;
   texts: Record<NumberName, string>;
 };
@@ -48,12 +50,25 @@ export function partsOf(exam: Exam, { year, isOneTotal }: PaperForm): readonly S
   return rowsOf(exam, { year, paper: isOneTotal ? { freeResponsePoints: 1 } : {} });
 }
 
+/** One total of only some tasks is out of their points, so that the others do not count as zeros. */
 export function withOneTotal(exam: Exam, form: PaperForm, isOneTotal: boolean): PaperForm {
-  const changed = { ...form, isOneTotal };
-  return {
-    ...changed,
-    leftOut: stillLeftOut(partsOf(exam, form), form.leftOut, partsOf(exam, changed))
-  };
+  const changed = { ...form, isOneTotal, undoneTasks: undefined };
+  const leftOut = stillLeftOut(partsOf(exam, form), form.leftOut, partsOf(exam, changed));
+  const tasks = ofKind('fr', rowsOf(exam, { year: form.year, paper: {} }));
+  const withPointsOf = (done: readonly Section[]): PaperForm['texts'] => ({
+    ...form.texts,
+    freeResponsePoints: `${done.reduce((sum, { maxRaw }) => sum + maxRaw, 0)}`
+  });
+  if (form.undoneTasks) {
+    const restored = [...new Set([...leftOut, ...form.undoneTasks])];
+    return { ...changed, leftOut: restored, texts: withPointsOf(tasks) };
+  }
+
+  const undoneTasks = tasks.map(({ id }) => id).filter((id) => form.leftOut.includes(id));
+  const done = tasks.filter(({ id }) => !undoneTasks.includes(id));
+  return undoneTasks.length > 0 && done.length > 0
+    ? { ...changed, leftOut, undoneTasks, texts: withPointsOf(done) }
+    : { ...changed, leftOut };
 }
 
 /** The numbers that the form shows, in order. */
@@ -108,10 +123,12 @@ export function readForm(exam: Exam, form: PaperForm): { setup?: Setup; errors: 
     errors.parts = 'Tick at least one part';
   const paper = {
     leftOut: form.leftOut,
-    questions: askedNumbers(form).includes('questions') ? readLimited('questions') : undefined,
+    questions: readLimited('questions'),
     freeResponsePoints: form.isOneTotal ? readLimited('freeResponsePoints') : undefined,
     worksheet: form.hasWorksheet ? readWorksheet() : undefined
   };
+  // A count out of sight is kept for when its row comes back, but cannot hold up Done.
+  if (!askedNumbers(form).includes('questions')) delete errors.questions;
   return Object.keys(errors).length > 0
     ? { errors }
     : { errors, setup: tidied(exam, { year: form.year, paper }) };

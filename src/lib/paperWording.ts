@@ -1,5 +1,5 @@
 import type { Exam, Format, FormatYear, Section, Setup } from '../data/types';
-import { formatOf, ofKind, publishedCount } from './format';
+import { formatOf, ofKind, publishedCount, TOTAL_ID } from './format';
 import { countText, dotted } from './wording';
 
 export const KIND_NAMES: Record<Section['kind'], string> = {
@@ -29,17 +29,31 @@ export function partsText({ sections, leftOut }: Format): string {
     : `${first.name} only`;
 }
 
-/** The settings other than the parts done, where they differ from the default. */
-export function settingsText({
-  paper: { questions, freeResponsePoints, worksheet }
-}: Setup): string {
+function questionsText({ paper: { questions, leftOut } }: Setup): string | false {
+  return questions !== undefined && !leftOut?.includes('mc') && countText(questions, 'question');
+}
+
+/** The settings other than the parts done, where they differ from the default and apply. */
+export function settingsText(setup: Setup): string {
+  const { freeResponsePoints, leftOut, worksheet } = setup.paper;
   return dotted(
-    questions !== undefined && countText(questions, 'question'),
-    freeResponsePoints !== undefined && countText(freeResponsePoints, 'free-response point'),
+    questionsText(setup),
+    freeResponsePoints !== undefined &&
+      !leftOut?.includes(TOTAL_ID) &&
+      countText(freeResponsePoints, 'free-response point'),
     worksheet && 'Worksheet cutoffs'
   );
 }
 
 export function paperText(exam: Exam, setup: Setup): string {
   return dotted(partsText(formatOf(exam, setup)), settingsText(setup));
+}
+
+/** For the title bar. One total shows in its own row. */
+export function briefPaperText(exam: Exam, setup: Setup): string {
+  return dotted(
+    partsText(formatOf(exam, setup)),
+    questionsText(setup),
+    setup.paper.worksheet && 'Worksheet'
+  );
 }

@@ -156,6 +156,8 @@ test('a draft emptied by Reset starts fresh, and its paper is offered again', ()
 test('Undo brings back an unsaved paper, and lapses with the next change or on leaving', () => {
   const store = enter(openDraft(exam), 40, 'AB');
   const leave = showDraft(store);
+  // A double tap must not take the offer away.
+  resetDraft(store);
   resetDraft(store);
   toast().offer.accept();
   expect(store.getState()).toMatchObject({ raw: { mc: 40 }, label: 'AB' });
@@ -205,3 +207,16 @@ test.each(FORMATS)('any paper of $name reopens in Edit with its settings and sco
     { numRuns: 20 }
   )
 );
+
+test("leaving out one student's blank rows does not change the paper for the next", async () => {
+  const setup = { year: '2025-26', paper: { questions: 50 } };
+  const store = openDraft(exam);
+  chooseSetup(store, setup);
+  await save(enter(store, 30));
+  toast().offer.accept();
+  await loadAllData();
+  expect(store.getState().setup.paper.leftOut).toEqual(['create']);
+  expect(reset(store.getState()).setup).toEqual(setup);
+  openDraft(exam);
+  expect(lastSetupOf(exam)).toEqual(setup);
+});

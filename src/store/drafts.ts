@@ -27,7 +27,7 @@ export function stillStored(stored: Stored | undefined): Stored | undefined {
 export function openDraft(exam: Exam): DraftStore {
   const earlier = draftsByExam.get(exam.id);
   if (earlier) {
-    const { setup, stored } = earlier.getState();
+    const { setup: shown, setForClass: setup = shown, stored } = earlier.getState();
     if (isUnsaved(earlier.getState())) {
       if (stored && !stillStored(stored)) earlier.setState({ stored: undefined });
       return earlier;

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import type { PracticeTest } from '../data/types';
 import { changeSetup } from '../lib/changeSetup';
 import { dayOf } from '../lib/dates';
@@ -14,7 +15,7 @@ function offerUntilChange(store: DraftStore, text: string, offer: Offer): void {
   showToast(text, { offer });
   const stop = store.subscribe((draft, before) => {
     const fields = ['raw', 'label', 'takenOn', 'format'] as const;
-    if (fields.every((field) => draft[field] === before[field])) return;
+    if (fields.every((field) => shallow(draft[field], before[field]))) return;
     stop();
     hideToastIf((message) => message.offer === offer);
   });
@@ -48,6 +49,7 @@ async function leaveOutInDraft(store: DraftStore, test: PracticeTest): Promise<v
   const draft = changeSetup(store.getState(), setup);
   store.setState({
     ...draft,
+    setForClass: store.getState().setup,
     stored: { test: part, format: draft.format, versions: [part.updatedAt] }
   });
 }

@@ -75,7 +75,14 @@ test('a drag keeps its value when the finger strays', () => {
 });
 
 // Android's control waits for a sideways move by itself.
-if (!isAndroid) {
+if (isAndroid) {
+  test('a drag keeps its value when the control takes the touch from React Native', () => {
+    touch('touchStart', 100, 400);
+    touch('touchCancel', 104, 400);
+    slide('dbq', 5);
+    expect(control('value-dbq')).toHaveDisplayValue('5');
+  });
+} else {
   test.each([
     ['turns into a scroll', () => touch('touchMove', 104, 380)],
     ['is cancelled', () => touch('touchCancel', 104, 400)]
@@ -132,6 +139,8 @@ test('each change of score and each toast is announced once', async () => {
     "Couldn't save, try again",
     'Saved 2 (43.6%)'
   ]);
+  // Android would speak a live region as well.
+  expect(screen.UNSAFE_queryAllByProps({ 'aria-live': 'polite' })).toHaveLength(0);
 });
 
 test('a number has a number pad whose Next keeps it open, and is never selected between two digits', () => {
@@ -179,9 +188,7 @@ test('Save leads to a slip, and the row stays in view as the keyboard opens', as
   shrinkTo(300);
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 200, animated: false });
   // Android would flatten away the view that the field is measured against.
-  expect(
-    around(control('value-leq'), ({ props }) => props.collapsable === false).props.style
-  ).toBeUndefined();
+  expect(TextInput.prototype.measureLayout.mock.lastCall[0].props.collapsable).toBe(false);
   await tap('save');
   expect(storage.parsed('tests')).toMatchObject([{ raw: { leq: 6 } }]);
 });
@@ -190,4 +197,38 @@ test.each(['date', 'paper'])('the %s dialog closes the keyboard', async (testID)
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
   await tap(testID);
   expect(dismiss).toHaveBeenCalled();
+});
+
+test('a number that gets the focus is scrolled into view', () => {
+  TextInput.prototype.measureLayout.mockImplementation((_, report) => report(0, 400, 44, 44));
+  fireEvent(control('rows'), 'layout', { nativeEvent: { layout: { height: 300 } } });
+  fireEvent(control('value-leq'), 'focus');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 200, animated: false });
+});
+
+test("the label's Done closes the keyboard", () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  fireEvent(control('label'), 'submitEditing');
+  expect(dismiss).toHaveBeenCalled();
+});
+
+test('a second tap on the same spot cannot reach what the first one opened', async () => {
+  const [window] = screen.UNSAFE_root.findAll(
+    ({ props }) => props.onStartShouldSetResponderCapture
+  );
+  act(
+    () =>
+      void window.props.onStartShouldSetResponderCapture({
+        nativeEvent: { pageX: 100, pageY: 400 }
+      })
+  );
+  await tap('close');
+  const [shield] = screen.UNSAFE_root.findAll(
+    (element) => element.type === 'View' && styleOf(element)?.left === 78
+  );
+  // Android would flatten away a view that draws nothing.
+  expect([shield.props.collapsable, shield.props.onStartShouldSetResponder()]).toEqual([
+    false,
+    true
+  ]);
 });

@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView } from 'react-native';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Text as SvgText } from 'react-native-svg';
+import Svg, { Text as SvgText } from 'react-native-svg';
 import { EXAMS } from '../../src/data/catalog';
 import { savedTest } from '../papers';
 import {
@@ -143,5 +143,31 @@ test.each([
     expect(sizes()).toEqual(onScale);
     await tab('Progress');
     expect(sizes()).toEqual(onChart);
+    expect(control('chart').findByType(Svg).props.height).toBe((230 * onChart[0]) / 11);
   }
 );
+
+test('a toast sits on the keyboard where there is no footer', async () => {
+  await launch({ stored });
+  await tap('used-us-history', 'test-row', 'delete', 'confirm-delete');
+  await keyboard('Show');
+  expect(toastHeight()).toBe(8);
+});
+
+test('on a short phone the keyboard leaves only the score pinned above the rows', async () => {
+  await openCalculator('us-history', { width: 375, height: 667 });
+  expect(inScroll('next-score')).toBe(false);
+  await keyboard('Show');
+  expect(inScroll('next-score')).toBe(true);
+});
+
+test('large text on a tall phone stacks the rows, widens the badges and caps the captions', async () => {
+  await openCalculator('us-history', { fontScale: 2 });
+  slide('mc', 30);
+  expect(inScroll('paper')).toBe(true);
+  expect(styleOf(withStyle(control('gain-dbq'), 'width'))).toMatchObject({ width: 92, height: 36 });
+  const capOf = (words) => screen.getByText(words).props.maxFontSizeMultiplier;
+  expect(['Predicted', 'Composite'].map(capOf)).toEqual([2, 2]);
+  await tap('close');
+  expect(capOf('Settings')).toBe(1.4);
+});

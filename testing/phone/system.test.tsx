@@ -106,3 +106,12 @@ if (isAndroid) {
     expect(storage.parsed('tests')).toEqual(stored.tests);
   });
 }
+
+test('a screen reader takes the score, the chart and each fact as one item', async () => {
+  await launch({ stored });
+  await tap('used-us-history');
+  expect(screen.getByRole('img', { name: /^Chart of 1 test/ })).toBeOnTheScreen();
+  expect(control('trend-mc').props.accessible).toBe(true);
+  await tap('test-row', 'edit');
+  expect(control('predicted-score').props.accessible).toBe(true);
+});

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
-import { paperText } from '../../lib/paperWording';
+import { briefPaperText } from '../../lib/paperWording';
 import { testName } from '../../lib/testWording';
 import { dotted } from '../../lib/wording';
 import { chooseSetup } from '../../store/drafts';
@@ -19,7 +19,7 @@ export function PaperTitle(): ReactNode {
   const setup = useDraft((draft) => draft.setup);
   const [isOpen, setIsOpen] = useState(false);
   const [title] = useState(isEdit && stored ? dotted('Edit', testName(stored.test)) : exam.name);
-  const paper = paperText(exam, setup);
+  const paper = briefPaperText(exam, setup);
   return (
     <View>
       <Heading of='bar' style={styles.title}>
@@ -37,7 +37,10 @@ export function PaperTitle(): ReactNode {
         <Text variant='small' tone='accentInk' style={styles.words}>
           {paper}
         </Text>
-        <Icon name='down' color='accentInk' />
+        {/* In a view, which long words cannot squeeze. */}
+        <View>
+          <Icon name='down' color='accentInk' />
+        </View>
       </Tappable>
       {isOpen && (
         <PaperSheet

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
+import { setupInYear } from '../../lib/changeSetup';
 import { yearsOf } from '../../lib/format';
-import { inYear } from '../../lib/paper';
 import { yearChoiceText } from '../../lib/paperWording';
 import { chooseSetup } from '../../store/drafts';
 import { space } from '../../theme/tokens';
@@ -12,7 +12,7 @@ import { Choices } from '../ui/Choices';
 export function YearChoice(): ReactNode {
   const store = useDraftStore();
   const { exam } = store.getState();
-  const setup = useDraft((draft) => draft.setup);
+  const chosen = useDraft(({ setup }) => setup.year);
   const years = yearsOf(exam);
   if (years.length < 2) return null;
   return (
@@ -25,8 +25,8 @@ export function YearChoice(): ReactNode {
           title: yearChoiceText(exam, year),
           testID: `format-${year}`
         }))}
-        chosen={setup.year}
-        onChoose={(year) => chooseSetup(store, inYear(exam, setup, year))}
+        chosen={chosen}
+        onChoose={(year) => chooseSetup(store, setupInYear(store.getState(), year))}
       />
     </View>
   );
