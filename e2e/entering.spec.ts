@@ -217,6 +217,19 @@ test('typing that begins in the first frame reaches the rows below', async ({ ap
   expect(await rowsSeen).toEqual([1, 6]);
 });
 
+test('a slid number outlasts a change of theme, and can be typed back to what it was', async ({
+  app,
+  page
+}) => {
+  await app.id('slider-mc').fill('7');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(app.id('value-mc')).toHaveCSS('color', 'rgb(240, 243, 248)');
+  await expectRow(app, 'mc', 7);
+  await app.id('slider-mc').fill('9');
+  await app.id('value-mc').fill('7');
+  await expectRow(app, 'mc', 7);
+});
+
 test("any script's digits count", async ({ app, page }) => {
   for (const digits of ['٣٤', '۳۴', '३४']) {
     await app.id('value-mc').fill(digits);

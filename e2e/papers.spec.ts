@@ -103,7 +103,7 @@ test('a worksheet decides everything, and is set once for a stack of papers', as
   await app.open('/calculator/calculus-ab');
   await expect(app.id('paper')).toHaveText('Whole exam');
   await app.tap('paper', 'last-paper', 'paper-done');
-  await expect(app.id('paper')).toHaveText('Whole exam · Worksheet cutoffs');
+  await expect(app.id('paper')).toHaveText('Whole exam · Worksheet');
 });
 
 test('a bad entry is named beside it, and changes nothing', async ({ app, page }) => {

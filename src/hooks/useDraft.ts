@@ -15,3 +15,12 @@ export function useDraftStore(): DraftStore {
 export function useDraft<Selected>(select: (draft: Draft) => Selected): Selected {
   return useStore(useDraftStore(), select);
 }
+
+/** For a part that follows the selected value by itself, with `useLive`. */
+export function useLiveDraft<Selected>(select: (draft: Draft) => Selected): {
+  get: () => Selected;
+  subscribe: DraftStore['subscribe'];
+} {
+  const { getState, subscribe } = useDraftStore();
+  return { get: () => select(getState()), subscribe };
+}

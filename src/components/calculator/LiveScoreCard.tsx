@@ -1,7 +1,13 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  View,
+  type StyleProp,
+  type Text as PlainText,
+  type TextStyle
+} from 'react-native';
 import type { CutoffTable, Format, Prediction } from '../../data/types';
-import { useDraft } from '../../hooks/useDraft';
+import { useDraft, useLiveDraft } from '../../hooks/useDraft';
 import type { Room } from '../../hooks/useRoom';
 import type { Draft } from '../../lib/draft';
 import { REST_ASSUMED } from '../../lib/paperWording';
@@ -11,10 +17,11 @@ import { typeScale } from '../../theme/tokens';
 import { LeadCard } from '../score/LeadCard';
 import { ScoreHeadline } from '../score/ScoreHeadline';
 import { ScoreNumerals } from '../score/ScoreNumerals';
-import { ScaleMarker, ScoreScale } from '../score/ScoreScale';
+import { ScoreScale } from '../score/ScoreScale';
 import { Announced } from '../ui/Announced';
 import { SteadyBox } from '../ui/SteadyBox';
 import { Text } from '../ui/Text';
+import { useLive } from '../ui/useLive';
 
 const predictionOf = ({ format, raw }: Draft): Prediction => predict(format, raw);
 const composite = (draft: Draft): string => percentText(predictionOf(draft).composite);
@@ -38,9 +45,10 @@ type WordsProps = {
 };
 
 function LiveWords({ words, variant = 'small', ...rest }: WordsProps): ReactNode {
+  const text = useRef<PlainText>(null);
   return (
-    <Text {...rest} variant={variant} tone='onAccent' tabular={variant !== 'small'}>
-      {useDraft(words)}
+    <Text {...rest} ref={text} variant={variant} tone='onAccent' tabular={variant !== 'small'}>
+      {useLive(useLiveDraft(words), () => text.current, 'words')}
     </Text>
   );
 }
@@ -54,16 +62,9 @@ function LiveNumerals({ isCompact }: { isCompact: boolean }): ReactNode {
   );
 }
 
-function LiveMarker(): ReactNode {
-  return <ScaleMarker composite={useDraft((draft) => predictionOf(draft).composite)} />;
-}
-
 function LiveScale({ table }: { table: CutoffTable }): ReactNode {
-  return (
-    <ScoreScale table={table} {...useScores()}>
-      <LiveMarker />
-    </ScoreScale>
-  );
+  const live = useLiveDraft((draft) => predictionOf(draft).composite);
+  return <ScoreScale table={table} {...useScores()} composite={live} />;
 }
 
 export function LiveScoreCard({ format, room }: { format: Format; room: Room }): ReactNode {

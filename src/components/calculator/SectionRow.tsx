@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Section } from '../../data/types';
-import { useDraft, useDraftStore } from '../../hooks/useDraft';
+import { useDraftStore, useLiveDraft } from '../../hooks/useDraft';
 import { setValue, stepValue, valueOf } from '../../lib/draft';
 import { spokenValue } from '../../lib/wording';
 import { size, space } from '../../theme/tokens';
@@ -14,21 +14,6 @@ import { ValueField } from './ValueField';
 
 type Props = { section: Section; fields: RowFields; isNarrow: boolean };
 
-function ValueSlider({ section }: Pick<Props, 'section'>): ReactNode {
-  const store = useDraftStore();
-  const value = useDraft((draft) => valueOf(draft, section));
-  return (
-    <Slider
-      testID={`slider-${section.id}`}
-      name={section.name}
-      value={value}
-      max={section.maxRaw}
-      inWords={spokenValue(section, value)}
-      onChange={(next) => store.setState((draft) => setValue(draft, section, next))}
-    />
-  );
-}
-
 /** Draws once. Its slider, number, badge and note each follow the draft by themselves. */
 export const SectionRow = memo(function SectionRow({
   section,
@@ -36,6 +21,7 @@ export const SectionRow = memo(function SectionRow({
   isNarrow
 }: Props): ReactNode {
   const store = useDraftStore();
+  const live = useLiveDraft((draft) => valueOf(draft, section));
   const stepBy = (step: number) => (): void =>
     store.setState((draft) => stepValue(draft, section, step));
   const number = (
@@ -59,7 +45,14 @@ export const SectionRow = memo(function SectionRow({
           name={`Decrease ${section.name}`}
           onStep={stepBy(-1)}
         />
-        <ValueSlider section={section} />
+        <Slider
+          testID={`slider-${section.id}`}
+          name={section.name}
+          live={live}
+          max={section.maxRaw}
+          inWords={(value) => spokenValue(section, value)}
+          onChange={(next) => store.setState((draft) => setValue(draft, section, next))}
+        />
         <Stepper
           icon='plus'
           testID={`increase-${section.id}`}

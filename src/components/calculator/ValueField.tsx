@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import type { Section } from '../../data/types';
-import { useDraft, useDraftStore } from '../../hooks/useDraft';
+import { useDraft, useDraftStore, useLiveDraft } from '../../hooks/useDraft';
 import { fieldTextOf, finishTyping, typeValue } from '../../lib/draft';
 import { typeface } from '../../theme/fonts';
 import { themedStyles } from '../../theme/theming';
 import { size, space, typeScale } from '../../theme/tokens';
 import { NumberField } from '../ui/NumberField';
+import { useLive } from '../ui/useLive';
 import type { RowFields } from './useRowFields';
 
 type Props = { section: Section; fields: RowFields };
@@ -15,25 +16,29 @@ export function ValueField({ section, fields }: Props): ReactNode {
   const styles = useStyles();
   const store = useDraftStore();
   const { fontScale } = useWindowDimensions();
-  const text = useDraft((draft) => fieldTextOf(draft, section));
-  const isInvalid = useDraft(({ typed }) => typed[section.id]?.slip === 'notWhole');
+  const live = useLiveDraft((draft) => fieldTextOf(draft, section));
+  const text = useLive(live, () => fields.get(section.id), 'fieldText');
+  // Each keystroke must redraw, or React would put back the text that it last drew.
+  const isInvalid = useDraft(({ typed }) => typed[section.id])?.slip === 'notWhole';
   const frame = {
     width: size.touch * Math.max(1, fontScale),
     height: Math.max(size.touch, typeScale.md.lineHeight * fontScale + space.xs)
   };
   return (
-    <NumberField
-      ref={fields.refFor(section.id)}
-      testID={`value-${section.id}`}
-      aria-label={`${section.name}, ${section.unitLabel} out of ${section.maxRaw}`}
-      aria-invalid={isInvalid}
-      value={text}
-      onFocus={() => fields.reveal(section.id)}
-      onChangeText={(typed) => store.setState((draft) => typeValue(draft, section, typed))}
-      onBlur={() => store.setState((draft) => finishTyping(draft, section))}
-      onSubmitEditing={() => fields.enterAfter(section)}
-      style={[styles.value, frame, isInvalid && styles.invalid]}
-    />
+    <View style={frame}>
+      <NumberField
+        ref={fields.refFor(section.id)}
+        testID={`value-${section.id}`}
+        aria-label={`${section.name}, ${section.unitLabel} out of ${section.maxRaw}`}
+        aria-invalid={isInvalid}
+        value={text}
+        onFocus={() => fields.reveal(section.id)}
+        onChangeText={(typed) => store.setState((draft) => typeValue(draft, section, typed))}
+        onBlur={() => store.setState((draft) => finishTyping(draft, section))}
+        onSubmitEditing={() => fields.enterAfter(section)}
+        style={[styles.value, frame, isInvalid && styles.invalid]}
+      />
+    </View>
   );
 }
 
@@ -43,7 +48,9 @@ const useStyles = themedStyles((palette) => ({
     fontVariant: ['tabular-nums'],
     textAlign: 'right',
     paddingHorizontal: space.xs,
-    borderColor: 'transparent'
+    borderColor: 'transparent',
+    // A browser then lays out only the field when its number changes.
+    ...Platform.select({ web: { position: 'absolute', contain: 'strict' } as const })
   },
   invalid: { color: palette.danger, borderColor: palette.danger }
 }));

@@ -7,7 +7,7 @@ import { useFields, type Fields } from '../ui/useFields';
 
 export const LABEL_FIELD = 'label';
 
-export type RowFields = Pick<Fields, 'refFor'> & {
+export type RowFields = Pick<Fields, 'refFor' | 'get'> & {
   reveal: (name: string) => void;
   enter: (section: Section) => void;
   /** Goes on to the next row, or from the last to the label. */
@@ -31,6 +31,6 @@ export function useRowFields(view: KeptInView): RowFields {
       if (next) enter(next);
       else fields.enter(LABEL_FIELD, label);
     };
-    return { refFor: fields.refFor, reveal, enter, enterAfter };
+    return { refFor: fields.refFor, get: fields.get, reveal, enter, enterAfter };
   }, [fields, store, view]);
 }

@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 import { LeadCard } from './LeadCard';
 import { ScoreHeadline } from './ScoreHeadline';
 import { ScoreNumerals } from './ScoreNumerals';
-import { ScaleMarker, ScoreScale } from './ScoreScale';
+import { ScoreScale } from './ScoreScale';
 
 type Props = { test: PracticeTest; caption: string; testID: string; onPress?: () => void };
 
@@ -47,9 +47,11 @@ export function SavedScoreCard({ test, caption, testID, onPress }: Props): React
           {dayText(test.takenOn)}
         </Text>
       </ScoreHeadline>
-      <ScoreScale table={table} {...scores}>
-        <ScaleMarker composite={test.composite} />
-      </ScoreScale>
+      <ScoreScale
+        table={table}
+        {...scores}
+        composite={{ get: () => test.composite, subscribe: () => () => {} }}
+      />
     </LeadCard>
   );
 }

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 import type { CutoffTable, Score } from '../../data/types';
@@ -7,6 +7,7 @@ import { scoreBands } from '../../lib/score';
 import { typeface } from '../../theme/fonts';
 import { PALETTES } from '../../theme/palettes';
 import { space, typeScale } from '../../theme/tokens';
+import { useLive, type Live } from '../ui/useLive';
 
 const BAND_HEIGHT = 22;
 const BAND_CORNER = 6;
@@ -20,10 +21,10 @@ const CARRIAGE_WIDTH = 4;
 // The lead card is the same in both themes.
 const { onAccent, accentDeep } = PALETTES.light;
 
-type Props = { table: CutoffTable; scoreLow: Score; scoreHigh: Score; children: ReactNode };
+type Props = { table: CutoffTable; scoreLow: Score; scoreHigh: Score; composite: Live<number> };
 
 /** Bands as wide as their share of the composite. The words around it say all that it shows. */
-export function ScoreScale({ table, scoreLow, scoreHigh, children }: Props): ReactNode {
+export function ScoreScale({ table, scoreLow, scoreHigh, composite }: Props): ReactNode {
   const scale = useDrawnTextScale();
   const [height, fontSize] = [BAND_HEIGHT * scale, typeScale.sm.fontSize * scale];
   return (
@@ -56,7 +57,7 @@ export function ScoreScale({ table, scoreLow, scoreHigh, children }: Props): Rea
           );
         })}
       </Svg>
-      {children}
+      <Marker composite={composite} />
     </View>
   );
 }
@@ -67,11 +68,16 @@ const POINTER = (
   </Svg>
 );
 
-/** Goes inside a ScoreScale, which then need not redraw when the composite changes. */
-export function ScaleMarker({ composite }: { composite: number }): ReactNode {
-  const translateX = `${(100 * composite) / CARRIAGE_WIDTH - 50}%` as const;
+function Marker({ composite: { get, subscribe } }: Pick<Props, 'composite'>): ReactNode {
+  const carriage = useRef<View>(null);
+  const shift = { get: () => `${(100 * get()) / CARRIAGE_WIDTH - 50}%` as const, subscribe };
+  const translateX = useLive(shift, () => carriage.current, 'translateX');
   return (
-    <View testID='scale-marker' style={[styles.carriage, { transform: [{ translateX }] }]}>
+    <View
+      ref={carriage}
+      testID='scale-marker'
+      style={[styles.carriage, { transform: [{ translateX }] }]}
+    >
       {POINTER}
     </View>
   );

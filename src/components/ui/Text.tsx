@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
 import { typeface } from '../../theme/fonts';
 import { themedStyles } from '../../theme/theming';
@@ -13,6 +13,7 @@ type Props = Omit<TextProps, 'children'> & {
    * nodes, and React would then update or remove ones that are gone.
    */
   children: string;
+  ref?: Ref<PlainText>;
   variant?: TextVariant;
   tone?: Tone;
   /** Gives every digit one width, so that a changing number does not wobble. */

@@ -1,8 +1,16 @@
 /* The lengths are size.touch, size.thumb, size.column and corner.sm of the theme's tokens. */
+.lane {
+  position: relative;
+  flex: 1;
+  height: 44px;
+}
+
+/* Out of the flow and contained, so that a step lays out only the slider. */
 .slider {
   appearance: none;
-  flex: 1;
-  width: 0;
+  position: absolute;
+  contain: strict;
+  width: 100%;
   height: 44px;
   margin: 0;
   overflow: clip;

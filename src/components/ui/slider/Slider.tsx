@@ -3,12 +3,14 @@ import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-na
 import SystemSlider from '@react-native-community/slider';
 import { usePalette } from '../../../theme/theming';
 import { size } from '../../../theme/tokens';
+import { useLive } from '../useLive';
 import { intentAt, type SliderTouch } from './touchIntent';
 import type { SliderProps } from './types';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export function Slider({ name, value, max, inWords, testID, onChange }: SliderProps): ReactNode {
+export function Slider({ name, live, max, inWords, testID, onChange }: SliderProps): ReactNode {
+  const value = useLive(live);
   const palette = usePalette();
   const touch = useRef<SliderTouch>(undefined);
   const [redraws, setRedraws] = useState(0);
@@ -41,7 +43,7 @@ export function Slider({ name, value, max, inWords, testID, onChange }: SliderPr
       accessible
       accessibilityRole='adjustable'
       aria-label={name}
-      aria-valuetext={inWords}
+      aria-valuetext={inWords(value)}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
         onChange(value + (nativeEvent.actionName === 'increment' ? 1 : -1))

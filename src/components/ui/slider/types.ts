@@ -1,9 +1,11 @@
+import type { Live } from '../useLive';
+
 export type SliderProps = {
   name: string;
-  value: number;
+  live: Live<number>;
   max: number;
   /** The value as a screen reader says it. */
-  inWords: string;
+  inWords: (value: number) => string;
   testID: string;
   /** Called on every step, and when a gesture ends on the value that the slider already had. */
   onChange: (value: number) => void;
