@@ -5,7 +5,7 @@ import { rawOf } from './score';
 import { parseWholeNumber } from './typing';
 
 /** `overMaximum` becomes `accepted` once Save has led the user to it. */
-export type Slip = 'notWhole' | 'overMaximum' | 'accepted';
+type Slip = 'notWhole' | 'overMaximum' | 'accepted';
 
 /** The saved test that a draft was opened on, or was last saved as. */
 export type Stored = {
@@ -179,7 +179,7 @@ export function isUnsaved(draft: Draft): boolean {
 }
 
 /** `either` is a change after Save, which may be a correction or the next student. */
-export type SaveOffer = 'save' | 'saved' | 'either';
+type SaveOffer = 'save' | 'saved' | 'either';
 
 export function saveOffer(draft: Draft): SaveOffer {
   if (!draft.stored || draft.isEdit) return 'save';

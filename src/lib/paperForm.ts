@@ -24,7 +24,7 @@ export type PaperForm = {
   texts: Record<NumberName, string>;
 };
 
-export type FormErrors = Partial<Record<NumberName | 'parts', string>>;
+type FormErrors = Partial<Record<NumberName | 'parts', string>>;
 
 export function formFor(exam: Exam, { year, paper }: Setup): PaperForm {
   const [s2 = '', s3 = '', s4 = '', s5 = ''] = paper.worksheet?.cutoffs.map(String) ?? [];

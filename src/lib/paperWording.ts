@@ -49,11 +49,13 @@ export function paperText(exam: Exam, setup: Setup): string {
   return dotted(partsText(formatOf(exam, setup)), settingsText(setup));
 }
 
-/** For the title bar. One total shows in its own row. */
+/** For the title bar's one line. One total shows in its own row. */
 export function briefPaperText(exam: Exam, setup: Setup): string {
+  const { leftOut, questions, worksheet } = setup.paper;
+  const isCrowded = !leftOut && questions && worksheet;
   return dotted(
-    partsText(formatOf(exam, setup)),
+    !isCrowded && partsText(formatOf(exam, setup)),
     questionsText(setup),
-    setup.paper.worksheet && 'Worksheet'
+    worksheet && 'Worksheet'
   );
 }

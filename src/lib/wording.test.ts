@@ -1,5 +1,6 @@
 import { formatFor, paperFrom, savedTest } from '../../testing/papers';
-import { partsText } from './paperWording';
+import { examWithId } from '../data/catalog';
+import { briefPaperText, partsText } from './paperWording';
 import { planLineText } from './planWording';
 import { savedPaperText, savedText } from './testWording';
 import { closeCallText, nextScoreText, percentText, spokenValue } from './wording';
@@ -89,4 +90,14 @@ test('a saved test says how its paper differs', () => {
 test('a spoken value names its unit', () => {
   expect(spokenValue(choice, 1)).toBe('1 of 55 questions');
   expect(spokenValue(dbq, 4)).toBe('4 of 7 points');
+});
+
+const worksheet = { total: 100, cutoffs: [27, 42, 58, 72] };
+
+test.each([
+  [{ freeResponsePoints: 45 }, 'Whole exam'],
+  [{ questions: 50, freeResponsePoints: 45, worksheet }, '50 questions · Worksheet'],
+  [{ questions: 50, leftOut: ['mc'], worksheet }, 'Free response only · Worksheet']
+])('the title bar names %j as "%s"', (paper, text) => {
+  expect(briefPaperText(examWithId('chemistry'), { year: '2025-26', paper })).toBe(text);
 });

@@ -2,7 +2,7 @@ import type { Format, RawScores, Section } from '../data/types';
 import { predict, rawOf } from './score';
 import { greatestCommonDivisor, standInsFor, toTenths } from './units';
 
-export type Contribution = {
+type Contribution = {
   section: Section;
   /** Of the row's maximum: earned, or assumed for a row left out. */
   share: number;

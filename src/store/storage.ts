@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-export type StorageKey = 'tests' | 'tests.unreadable' | 'examPrefs' | 'settings';
+type StorageKey = 'tests' | 'tests.unreadable' | 'examPrefs' | 'settings';
 
 export type Device = {
   read: (key: StorageKey) => Promise<string | null>;

@@ -1,7 +1,7 @@
 import { size } from '../../../theme/tokens';
 import { intentAt, type SliderTouch } from './touchIntent';
 
-export type Gestures = {
+type Gestures = {
   getValue: () => number;
   onChange: (value: number) => void;
   signal: AbortSignal;
