@@ -199,22 +199,29 @@ test('"12.5" stays as typed in a row of 7', async ({ app, page }) => {
 
 test('typing that begins in the first frame reaches the rows below', async ({ app, page }) => {
   await app.open('/exams');
-  const rowsSeen = page.evaluate(
+  // All within one task, so that nothing is drawn in between but what the typing brings.
+  const rowsAtFirst = page.evaluate(
     () =>
       new Promise((resolve) => {
-        const count = () => document.querySelectorAll('[data-testid^=value-]').length;
         new MutationObserver(async (_, observer) => {
-          const before = count();
-          if (before === 0) return;
+          const fields = document.querySelectorAll('[data-testid^=value-]');
+          if (fields.length === 0) return;
           observer.disconnect();
-          document.querySelector('[data-testid=value-mc]').focus();
-          await null;
-          resolve([before, count()]);
+          fields[0].focus();
+          for (const text of ['34', '2', '2', '1', '4', '3', 'AB']) {
+            await null;
+            document.execCommand('insertText', false, text);
+            const enter = new KeyboardEvent('keydown', { key: 'Enter', bubbles: true });
+            document.activeElement.dispatchEvent(enter);
+          }
+          resolve(fields.length);
         }).observe(document.body, { childList: true, subtree: true });
       })
   );
   await app.tap('exam-us-history');
-  expect(await rowsSeen).toEqual([1, 6]);
+  expect(await rowsAtFirst).toBe(1);
+  await app.expectScore('3 or 4', '57.6%');
+  await expect(app.id('label')).toHaveValue('AB');
 });
 
 test('a slid number outlasts a change of theme, and can be typed back to what it was', async ({

@@ -16,15 +16,16 @@ type Props = {
 
 /** The first row comes with the screen, and the rest fill the space under it straight after. */
 export function Rows({ sections, children, ...rest }: Props): ReactNode {
-  // Typing would keep putting off the rest, and Next would find no field to go to.
-  const [isEntered, setIsEntered] = useState(false);
-  const isWhole = !useIsFirstFrame() || isEntered;
+  const isFirstFrame = useIsFirstFrame();
+  // Typing keeps putting off the rest, so each focus brings the field that Next will need.
+  const [drawn, setDrawn] = useState(1);
+  const count = isFirstFrame ? drawn : Infinity;
   return (
-    <View onFocus={isWhole ? undefined : () => setIsEntered(true)}>
-      {(isWhole ? sections : sections.slice(0, 1)).map((section) => (
+    <View onFocus={isFirstFrame ? () => setDrawn(drawn + 1) : undefined}>
+      {sections.slice(0, count).map((section) => (
         <SectionRow key={taskOf(section)} section={section} {...rest} />
       ))}
-      {isWhole && children}
+      {count > sections.length && children}
     </View>
   );
 }
