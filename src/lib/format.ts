@@ -28,9 +28,14 @@ export function ofKind(kind: Section['kind'], sections: readonly Section[]): Sec
   return sections.filter((section) => section.kind === kind);
 }
 
+/** The questions or points that these rows are out of. */
+export function countOf(rows: readonly Section[]): number {
+  return rows.reduce((sum, { maxRaw }) => sum + maxRaw, 0);
+}
+
 /** The questions or points of one kind in the published exam. */
 export function publishedCount(exam: Exam, year: FormatYear, kind: Section['kind']): number {
-  return ofKind(kind, publishedRows(exam, year)).reduce((sum, { maxRaw }) => sum + maxRaw, 0);
+  return countOf(ofKind(kind, publishedRows(exam, year)));
 }
 
 /** One total can stand for several tasks only if all their points are worth the same. */

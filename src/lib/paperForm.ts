@@ -1,5 +1,5 @@
 import type { Exam, FormatYear, Section, Setup, Worksheet } from '../data/types';
-import { ofKind, publishedCount, rowsOf } from './format';
+import { countOf, ofKind, publishedCount, rowsOf } from './format';
 import { PAPER_LIMITS, stillLeftOut, tidied } from './paper';
 import { parseWholeNumber } from './typing';
 
@@ -57,7 +57,7 @@ export function withOneTotal(exam: Exam, form: PaperForm, isOneTotal: boolean): 
   const tasks = ofKind('fr', rowsOf(exam, { year: form.year, paper: {} }));
   const withPointsOf = (done: readonly Section[]): PaperForm['texts'] => ({
     ...form.texts,
-    freeResponsePoints: `${done.reduce((sum, { maxRaw }) => sum + maxRaw, 0)}`
+    freeResponsePoints: `${countOf(done)}`
   });
   if (form.undoneTasks) {
     const restored = [...new Set([...leftOut, ...form.undoneTasks])];

@@ -2,27 +2,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { touch } from '../../lib/draft';
-import { nextStepText, planTitle, wordiestPlan } from '../../lib/planWording';
+import { nextStepText, wordiestPlan } from '../../lib/planWording';
 import type { IconName } from '../../theme/icons';
 import { corner, space } from '../../theme/tokens';
-import { PlanFrame, PlanHeading } from '../plan/PlanFrame';
-import { PlanLines } from '../plan/PlanLines';
+import { PlanAdvice } from '../plan/PlanAdvice';
+import { PlanFrame } from '../plan/PlanFrame';
 import { SteadyBox } from '../ui/SteadyBox';
 import { Tappable } from '../ui/Tappable';
 import { useDraftPlan } from './DraftPlan';
 
 type Props = { isOpen: boolean; onToggle: () => void };
 
-type AdviceProps = { icon?: IconName; most?: number };
-
-function LiveAdvice({ icon, most }: AdviceProps): ReactNode {
-  const plan = useDraftPlan();
-  return (
-    <>
-      <PlanHeading title={planTitle(plan)} icon={icon} />
-      <PlanLines plan={plan} most={most} />
-    </>
-  );
+function LiveAdvice(props: { icon?: IconName; most?: number }): ReactNode {
+  return <PlanAdvice plan={useDraftPlan()} {...props} />;
 }
 
 export function LivePlan({ isOpen, onToggle }: Props): ReactNode {
@@ -35,12 +27,7 @@ export function LivePlan({ isOpen, onToggle }: Props): ReactNode {
   const lines = (
     <SteadyBox
       key={`${most} ${nextStepText(sample)}`}
-      tallest={
-        <>
-          <PlanHeading title={planTitle(sample)} icon={icon} />
-          <PlanLines plan={sample} most={most} isSample />
-        </>
-      }
+      tallest={<PlanAdvice plan={sample} icon={icon} most={most} isSample />}
     >
       <LiveAdvice icon={icon} most={most} />
     </SteadyBox>

@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Format, PracticeTest } from '../../data/types';
 import { useTestPlan } from '../../hooks/useTestPlan';
 import { gainOn } from '../../lib/planLines';
-import { planTitle } from '../../lib/planWording';
 import { rawOf } from '../../lib/score';
 import { space } from '../../theme/tokens';
 import { FactList } from '../ui/FactList';
 import { GoalChips } from './GoalChips';
-import { PlanFrame, PlanHeading } from './PlanFrame';
-import { PlanLines } from './PlanLines';
+import { PlanAdvice } from './PlanAdvice';
+import { PlanFrame } from './PlanFrame';
 
 type Props = { test: PracticeTest; format: Format };
 
@@ -32,8 +31,7 @@ export function SavedPlan({ test, format }: Props): ReactNode {
       <GoalChips examId={test.examId} />
       <PlanFrame hasRoutes={format.leftOut.length === 0}>
         <View testID='plan'>
-          <PlanHeading title={planTitle(plan)} />
-          <PlanLines plan={plan} />
+          <PlanAdvice plan={plan} />
         </View>
       </PlanFrame>
       <FactList
