@@ -33,6 +33,7 @@ export function GoalChips({ examId, isBare, onChoose }: Props): ReactNode {
       )}
       <Choices
         name='Goal score'
+        isSnug
         choices={choices}
         chosen={useGoal(examId)}
         onChoose={(goal) => {

@@ -13,6 +13,8 @@ type Props<Value> = {
   chosen: Value | undefined;
   /** For titles of several words. */
   isSmall?: boolean;
+  /** As wide as its choices. On a phone, a child that grows makes it take the whole row. */
+  isSnug?: boolean;
   onChoose: (value: Value) => void;
 };
 
@@ -21,6 +23,7 @@ export function Choices<Value>({
   choices,
   chosen,
   isSmall,
+  isSnug,
   onChoose
 }: Props<Value>): ReactNode {
   const styles = useStyles();
@@ -35,7 +38,12 @@ export function Choices<Value>({
             aria-label={choice.name}
             isSelected={isSelected}
             onPress={() => onChoose(choice.value)}
-            style={[styles.choice, isSmall && styles.shared, isSelected && styles.chosen]}
+            style={[
+              styles.choice,
+              !isSnug && styles.growing,
+              isSmall && styles.shared,
+              isSelected && styles.chosen
+            ]}
           >
             <Text
               variant={isSmall ? 'smallStrong' : 'strong'}
@@ -62,8 +70,8 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.md,
     backgroundColor: palette.page
   },
+  growing: { flexGrow: 1 },
   choice: {
-    flexGrow: 1,
     alignItems: 'center',
     paddingHorizontal: space.sm,
     borderWidth: 1.5,
