@@ -8,7 +8,7 @@ const LAYERS = {
   theme: [],
   lib: ['data'],
   store: ['lib', 'data'],
-  hooks: ['store', 'lib', 'data'],
+  hooks: ['theme', 'store', 'lib', 'data'],
   'components/ui': ['theme'],
   components: ['hooks', 'theme', 'store', 'lib', 'data'],
   screens: ['components', 'hooks', 'theme', 'store', 'lib', 'data', 'navigation/types.ts'],
@@ -29,6 +29,18 @@ const NETWORK_APIS = [
   'sendBeacon'
 ];
 const OFFLINE = 'The app makes no network calls.';
+
+/** Node and browsers have these, so no test would notice. tsconfig.json keeps out all that is newer. */
+const NOT_ON_HERMES = {
+  globals: [{ name: 'Iterator' }],
+  properties: [
+    { property: 'toSorted' },
+    { object: 'Object', property: 'groupBy' },
+    { object: 'Map', property: 'groupBy' },
+    { object: 'Array', property: 'fromAsync' }
+  ]
+};
+const lackedByHermes = (api) => ({ ...api, message: "The phones' engine, Hermes, lacks it." });
 
 const STORAGE = {
   name: '@react-native-async-storage/async-storage',
@@ -74,11 +86,13 @@ module.exports = defineConfig([
       ],
       'no-restricted-globals': [
         'error',
-        ...NETWORK_APIS.map((name) => ({ name, message: OFFLINE }))
+        ...NETWORK_APIS.map((name) => ({ name, message: OFFLINE })),
+        ...NOT_ON_HERMES.globals.map(lackedByHermes)
       ],
       'no-restricted-properties': [
         'error',
-        ...NETWORK_APIS.map((property) => ({ property, message: OFFLINE }))
+        ...NETWORK_APIS.map((property) => ({ property, message: OFFLINE })),
+        ...NOT_ON_HERMES.properties.map(lackedByHermes)
       ],
       'no-restricted-imports': ['error', { paths: [...RESTRICTED_IMPORTS, STORAGE] }]
     }

@@ -14,6 +14,7 @@ const phone = (platform) => ({
       { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } }
     ]
   },
+  testEnvironment: '<rootDir>/testing/phone/device/environment.js',
   setupFiles: ['<rootDir>/testing/phone/setup.ts'],
   moduleNameMapper: {
     ...standIns,

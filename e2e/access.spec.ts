@@ -102,7 +102,7 @@ test('Tab reaches each control of the Calculator with a visible ring, and none o
     'label',
     'date',
     'workings',
-    'plan',
+    'plan-toggle',
     'plan-route',
     'goal-3',
     'goal-4',

@@ -13,13 +13,13 @@ test.describe('after Save', () => {
     await expect(app.id('save')).toHaveText('Save new');
     await app.tap('update', 'date', 'day-2027-01-04', 'update');
     await expect(app.id('toast')).toHaveText('Updated 3 or 4 (57.6%) · AB · Jan 4');
-    await expect(app.id('save')).toHaveText('Saved');
+    await expect(app.id('save')).toHaveAccessibleName('Saved');
     expect(await app.stored()).toMatchObject([{ label: 'AB', takenOn: '2027-01-04' }]);
   });
 
   test('+ then − is still saved', async ({ app }) => {
     await app.tap('increase-mc', 'decrease-mc', 'save');
-    await expect(app.id('save')).toHaveText('Saved');
+    await expect(app.id('save')).toHaveAccessibleName('Saved');
     await expect(app.id('update')).toBeHidden();
     expect(await app.stored()).toHaveLength(1);
   });

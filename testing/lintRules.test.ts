@@ -24,3 +24,16 @@ test('ESLint forbids network APIs, wrong-way imports and a clock in the rules', 
     'no-restricted-syntax'
   ]);
 });
+
+test('ESLint forbids what Hermes lacks', () => {
+  const code = `
+    [2, 1].toSorted();
+    Object.groupBy([], String);
+    Map.groupBy([], String);
+    void Array.fromAsync([]);
+    Iterator.from([]);`;
+  expect(brokenRules('src/screens/example.ts', code)).toEqual([
+    ...Array(4).fill('no-restricted-properties'),
+    'no-restricted-globals'
+  ]);
+});

@@ -1,4 +1,6 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTextScale } from '../theme/textScale';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 export type Room = {
@@ -13,39 +15,37 @@ export type Room = {
   /** What stood side by side is stacked. */
   isNarrow: boolean;
   hasLargeText: boolean;
-  fontScale: number;
+  textScale: number;
 };
 
 const COMPACT_HEIGHT = 700;
 /** Below the shortest phone, above a tall one whose browser shows a keyboard. */
 const TIGHT_HEIGHT = 540;
 const MINIMAL_HEIGHT = 380;
-/** A phone on its side with the keyboard open, where the pinned parts would leave no row. */
-const CRAMPED_HEIGHT = 260;
+/** Where the pinned parts would leave no row: a small or sideways phone with the keyboard open. */
+const CRAMPED_HEIGHT = { fixed: 160, text: 100 };
 /** Where the next-score sentence stops fitting on one line of the card. */
 const NARROW_WIDTH = 290;
 const LARGE_TEXT = 1.2;
 
 /** How much of the Calculator can stay pinned, given the window, the keyboard and the text size. */
 export function useRoom(): Room {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const textScale = useTextScale();
   const keyboardHeight = useKeyboardHeight();
-  const hasLargeText = fontScale > LARGE_TEXT;
-  const isNarrow = width / fontScale < NARROW_WIDTH;
-  const isMinimal = isNarrow || (height - keyboardHeight) / fontScale < MINIMAL_HEIGHT;
+  const free = height - keyboardHeight - top - bottom;
+  const hasLargeText = textScale > LARGE_TEXT;
+  const isNarrow = width / textScale < NARROW_WIDTH;
+  const isMinimal = isNarrow || free / textScale < MINIMAL_HEIGHT;
   const isTight = isMinimal || keyboardHeight > 0 || hasLargeText || height < TIGHT_HEIGHT;
   return {
     isCompact: isTight || height < COMPACT_HEIGHT,
     isTight,
     isMinimal,
-    isCramped: height - keyboardHeight < CRAMPED_HEIGHT,
+    isCramped: free < CRAMPED_HEIGHT.fixed + CRAMPED_HEIGHT.text * textScale,
     isNarrow,
     hasLargeText,
-    fontScale
+    textScale
   };
-}
-
-/** How much to enlarge text that is drawn in SVG, which ignores the system's text size. */
-export function useDrawnTextScale(): number {
-  return Math.min(2, useWindowDimensions().fontScale);
 }

@@ -15,7 +15,7 @@ export function yearText(year: string): string {
 }
 
 export function yearChoiceText(exam: Exam, year: FormatYear): string {
-  return dotted(yearText(year), countText(publishedCount(exam, year, 'mc'), 'question'));
+  return `${yearText(year)}\n${countText(publishedCount(exam, year, 'mc'), 'question')}`;
 }
 
 export function partsText({ sections, leftOut }: Format): string {

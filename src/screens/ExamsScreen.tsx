@@ -62,6 +62,8 @@ export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
           onChangeText={setQuery}
           onSubmitEditing={() => matches?.[0] && pick(matches[0])}
         />
+      </View>
+      <ScreenBody>
         <Announced words={matches ? found : ''}>
           {matches && (
             <Text variant='small' tone='inkMuted' style={styles.found}>
@@ -69,14 +71,14 @@ export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
             </Text>
           )}
         </Announced>
-      </View>
-      <ScreenBody>{isFirstFrame ? rows.slice(0, FIRST_ROWS) : rows}</ScreenBody>
+        {isFirstFrame ? rows.slice(0, FIRST_ROWS) : rows}
+      </ScreenBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  search: { paddingHorizontal: space.lg },
   found: { marginTop: space.sm },
   shelf: { marginTop: space.sm }
 });

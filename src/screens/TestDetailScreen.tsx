@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SavedPlan } from '../components/plan/SavedPlan';
 import { SavedScoreCard } from '../components/score/SavedScoreCard';
 import { Redirect } from '../components/shell/Redirect';
@@ -29,6 +29,7 @@ import { reportDeletion } from '../store/toast';
 
 export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'>): ReactNode {
   const { close, replace } = useExits();
+  const { top, bottom } = useSafeAreaInsets();
   const shieldLastTap = useShieldLastTap();
   // Held while it is being deleted, so that it does not count as a bad link.
   const [deleting, setDeleting] = useState<PracticeTest>();
@@ -49,7 +50,7 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
   };
 
   return (
-    <SafeAreaView role='main' style={styles.screen}>
+    <View role='main' style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
       <TitleBar onClose={close}>
         <Heading of='bar'>{exam.name}</Heading>
       </TitleBar>
@@ -96,7 +97,7 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
           onDelete={() => void remove()}
         />
       </ScreenBody>
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -30,13 +30,8 @@ export function hideToastIf(isOutdated: (message: ToastMessage) => unknown): voi
   if (message && isOutdated(message)) useToast.setState({ message: null });
 }
 
-/** Hides the message once it has had time to be read. Returns a way to call that off. */
-export function hideToastLater({ id, isError, offer }: ToastMessage): () => void {
-  const timer = setTimeout(
-    () => hideToastIf((shown) => shown.id === id),
-    isError || offer ? LONG_MS : NEWS_MS
-  );
-  return () => clearTimeout(timer);
+export function readingTime({ isError, offer }: ToastMessage): number {
+  return isError || offer ? LONG_MS : NEWS_MS;
 }
 
 const FAILURES = {

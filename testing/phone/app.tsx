@@ -1,18 +1,14 @@
-import {
-  AppState,
-  BackHandler,
-  DeviceEventEmitter,
-  Dimensions,
-  Platform,
-  StyleSheet
-} from 'react-native';
+import { AppState, BackHandler, Dimensions, Modal, StyleSheet } from 'react-native';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { App } from '../../App';
 import { useKeyboardHeight } from '../../src/hooks/useKeyboardHeight';
 import { install } from '../restart';
+import { press } from './device/finger';
+import { AT_REST, isAndroid, phone } from './device/phones';
+import { settle } from './device/system';
 
-export const isAndroid = Platform.OS === 'android';
-export const INSETS = { top: 47, bottom: 34 };
+export { isAndroid, press, settle };
+
 export const CLOSE_CALL = { mc: 34, saq1: 2, saq2: 2, saq3: 1, dbq: 4, leq: 3 };
 
 const backListeners = [];
@@ -20,7 +16,6 @@ const backListeners = [];
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 6, 12) });
   jest.clearAllMocks();
-  globalThis.focusedField = undefined;
   useKeyboardHeight.setState(0);
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
     backListeners.push(listener);
@@ -42,26 +37,39 @@ export function around(element, check) {
   return parent;
 }
 
-export const settle = () => act(async () => void (await jest.advanceTimersByTimeAsync(50)));
-
-export async function press(element) {
-  fireEvent.press(element);
-  await settle();
-}
-
 export async function tap(...testIDs) {
   for (const testID of testIDs) await press(screen.getAllByTestId(testID)[0]);
 }
 
-export const tab = (name) => press(screen.getByRole(isAndroid ? 'tab' : 'button', { name }));
+export const tab = (name) => press(screen.getByLabelText(name));
 
 export const slide = (sectionId, value) =>
   fireEvent(control(`slider-${sectionId}`), 'valueChange', value);
-export const slideIn = (values) =>
-  Object.entries(values).forEach(([id, value]) => slide(id, value));
+
+/** Puts a finger on each slider, and moves it. */
+export async function slideIn(values) {
+  for (const [id, value] of Object.entries(values)) {
+    await press(control(`slider-${id}`));
+    slide(id, value);
+  }
+  await settle();
+}
+
+/** Taps each field and types: over what is selected, or else at the end. */
+export async function type(texts) {
+  for (const [testID, keys] of Object.entries(texts)) {
+    await tap(testID);
+    const { value } = control(testID).props;
+    const [start, end] = phone.selection ?? [value.length, value.length];
+    phone.selection = undefined;
+    fireEvent.changeText(control(testID), value.slice(0, start) + keys + value.slice(end));
+    await settle();
+  }
+}
 
 export async function launch({ stored, window } = {}) {
-  const size = { width: 390, height: 844, scale: 3, fontScale: 1, ...window };
+  const { width, height, fontScale } = Object.assign(phone, AT_REST, window);
+  const size = { width, height, scale: 3, fontScale };
   Dimensions.set({ window: size, screen: size });
   install(stored);
   render(<App />);
@@ -76,25 +84,26 @@ export async function openCalculator(examId = 'us-history', window = {}) {
 
 /** Presses Android's Back, and tells whether the app stays open. */
 export async function back() {
-  let isHandled;
-  act(() => void (isHandled = [...backListeners].reverse().some((listener) => listener())));
+  const dialog = screen.UNSAFE_queryByType(Modal);
+  let isHandled = true;
+  // The keyboard goes, but its field keeps the focus.
+  if (phone.hasKeyboard) phone.wantsKeyboard = false;
+  else if (dialog) fireEvent(dialog, 'requestClose');
+  else act(() => void (isHandled = backListeners.toReversed().some((listener) => listener())));
   await settle();
+  await settle(600);
   return isHandled;
 }
 
-/** Sends only the event on which this platform makes room for its keyboard. */
-export async function keyboard(change) {
-  const endCoordinates = { height: 336, screenY: 508 };
-  act(() =>
-    DeviceEventEmitter.emit(`keyboard${isAndroid ? 'Did' : 'Will'}${change}`, { endCoordinates })
-  );
+export async function closeKeyboard() {
+  act(() => phone.focused.blur());
   await settle();
 }
 
 export async function returnToApp() {
   act(() =>
     AppState.addEventListener.mock.calls.forEach(
-      ([type, listener]) => type === 'change' && listener('active')
+      ([event, listener]) => event === 'change' && listener('active')
     )
   );
   await settle();
@@ -102,6 +111,6 @@ export async function returnToApp() {
 
 /** The focused field, and the text selected in it. */
 export function focus() {
-  const { props, selection } = globalThis.focusedField;
-  return [props.testID, selection && props.value.slice(...selection)];
+  const { testID, value } = phone.focused.props;
+  return [testID, phone.selection && value.slice(...phone.selection)];
 }

@@ -1,10 +1,12 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDraft } from '../../hooks/useDraft';
+import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { useKeptInView } from '../../hooks/useKeptInView';
 import { useRoom } from '../../hooks/useRoom';
+import { chooseSetup } from '../../store/drafts';
 import { space } from '../../theme/tokens';
+import { PaperSheet } from '../paper/PaperSheet';
 import { PaperTitle } from '../paper/PaperTitle';
 import { YearChoice } from '../paper/YearChoice';
 import { Footer } from '../shell/Footer';
@@ -31,14 +33,18 @@ export function Calculator({ onClose, onSaved }: Props): ReactNode {
   const fields = useRowFields(view);
   const saveButton = useRef<View>(null);
   const [chosenPlanState, setChosenPlanState] = useState<boolean>();
+  const store = useDraftStore();
+  // Held here, because the sheet's keyboard can move the title into the scroll.
+  const [hasSheet, setHasSheet] = useState(false);
+  const openSheet = (): void => setHasSheet(true);
 
   const { isTight, isMinimal, isCramped, isNarrow } = room;
   const margins = isNarrow ? styles.thinMargins : styles.margins;
   const isPlanOpen = chosenPlanState ?? (isTight || !room.isCompact);
   const plan = <LivePlan isOpen={isPlanOpen} onToggle={() => setChosenPlanState(!isPlanOpen)} />;
   const titleBar = (
-    <TitleBar onClose={onClose} trailingSpace={RESET_WIDTH * room.fontScale}>
-      {!isNarrow && <PaperTitle />}
+    <TitleBar onClose={onClose} trailingSpace={RESET_WIDTH * room.textScale}>
+      {!isNarrow && <PaperTitle onPress={openSheet} />}
     </TitleBar>
   );
   const save = <SaveButtons ref={saveButton} fields={fields} onSaved={onSaved} />;
@@ -56,7 +62,7 @@ export function Calculator({ onClose, onSaved }: Props): ReactNode {
         <View {...view.contentProps}>
           {isCramped && titleBar}
           <View style={[styles.rows, margins]}>
-            {isNarrow && <PaperTitle />}
+            {isNarrow && <PaperTitle onPress={openSheet} />}
             <YearChoice />
             <Rows sections={format.sections} fields={fields} isNarrow={isNarrow}>
               <LabelAndDate
@@ -81,7 +87,7 @@ export function Calculator({ onClose, onSaved }: Props): ReactNode {
         </View>
       </ScrollView>
       {!isCramped && (
-        <Footer>
+        <Footer isFlush={!isTight}>
           {!isTight && plan}
           <View style={styles.actions}>
             {!isTight && <DraftGoal isBesideSave />}
@@ -90,6 +96,14 @@ export function Calculator({ onClose, onSaved }: Props): ReactNode {
         </Footer>
       )}
       {!isCramped && reset}
+      {hasSheet && (
+        <PaperSheet
+          exam={store.getState().exam}
+          setup={store.getState().setup}
+          onClose={() => setHasSheet(false)}
+          onChoose={(chosen) => chooseSetup(store, chosen)}
+        />
+      )}
     </View>
   );
 }

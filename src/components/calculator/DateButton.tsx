@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { useToday } from '../../hooks/useToday';
 import { briefDayText } from '../../lib/dates';
@@ -25,10 +25,7 @@ export function DateButton(): ReactNode {
         title={title}
         aria-label={`Date taken: ${title}`}
         style={styles.button}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPicking(true);
-        }}
+        onPress={() => setIsPicking(true)}
       />
       {isPicking && (
         <Dialog name='Date taken' onDismiss={close}>

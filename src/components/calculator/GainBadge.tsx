@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Section } from '../../data/types';
 import { gainOn } from '../../lib/planLines';
+import { useTextScale } from '../../theme/textScale';
 import { Pill } from '../ui/Pill';
 import { useDraftPlan } from './DraftPlan';
 
@@ -10,12 +11,12 @@ const SLOT = { width: 46, height: 18 };
 
 /** Always there, so that a badge cannot wrap the name. */
 const Slot = memo(function Slot({ gain, testID }: { gain: number; testID: string }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const scale = useTextScale();
   return (
     // The plan says the same in words.
     <View
       aria-hidden
-      style={[styles.slot, { width: SLOT.width * fontScale, height: SLOT.height * fontScale }]}
+      style={[styles.slot, { width: SLOT.width * scale, height: SLOT.height * scale }]}
     >
       {gain > 0 && <Pill small testID={testID}>{`+${gain}`}</Pill>}
     </View>

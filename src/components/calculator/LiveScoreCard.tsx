@@ -70,7 +70,7 @@ function LiveScale({ table }: { table: CutoffTable }): ReactNode {
 export function LiveScoreCard({ format, room }: { format: Format; room: Room }): ReactNode {
   const { isCompact, isMinimal, isNarrow } = room;
   // A line keeps its space while it is empty.
-  const line = { height: Math.ceil(typeScale.sm.lineHeight * room.fontScale) };
+  const line = { height: Math.ceil(typeScale.sm.lineHeight * room.textScale) };
   return (
     <LeadCard isCompact={isCompact}>
       {format.leftOut.length > 0 && (

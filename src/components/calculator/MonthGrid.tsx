@@ -12,9 +12,6 @@ import { Text } from '../ui/Text';
 
 type Props = { chosen: Day; today: Day; onChoose: (day: Day) => void };
 
-/** Any larger, and two digits would fill a seventh of the screen. */
-const MAX_DAY_SCALE = 2;
-
 function DayCell({ day, chosen, today, onChoose }: Props & { day: Day }): ReactNode {
   const styles = useStyles();
   const isFuture = day > today;
@@ -31,7 +28,6 @@ function DayCell({ day, chosen, today, onChoose }: Props & { day: Day }): ReactN
       <Text
         variant={isFuture ? 'small' : 'smallStrong'}
         tone={isSelected ? 'onAccent' : isFuture ? 'inkMuted' : 'ink'}
-        maxFontSizeMultiplier={MAX_DAY_SCALE}
         style={isFuture && styles.struck}
       >
         {dayText(day, 'number')}

@@ -25,7 +25,7 @@ export const SectionRow = memo(function SectionRow({
   const stepBy = (step: number) => (): void =>
     store.setState((draft) => stepValue(draft, section, step));
   const number = (
-    <View style={[styles.number, !isNarrow && styles.overhanging]}>
+    <View style={styles.number}>
       <ValueField section={section} fields={fields} />
       <Text aria-hidden variant='small' tone='inkMuted' tabular style={styles.maximum}>
         {`/ ${section.maxRaw}`}
@@ -64,17 +64,12 @@ export const SectionRow = memo(function SectionRow({
   );
 });
 
-const CAPTION_HEIGHT = 32;
-
 const styles = StyleSheet.create({
   spaced: { marginTop: space.md },
-  caption: { minHeight: CAPTION_HEIGHT, flexDirection: 'row', alignItems: 'center', zIndex: 1 },
+  caption: { minHeight: size.smallTouch, flexDirection: 'row', alignItems: 'center' },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.sm },
   number: { flexDirection: 'row', alignItems: 'center' },
-  // The field is a full touch target in a shorter line: it reaches into the sliders' margins.
-  overhanging: { marginVertical: (CAPTION_HEIGHT - size.touch) / 2, pointerEvents: 'box-none' },
-  // As wide as the stepper below, which the field must not cover.
-  maximum: { minWidth: size.touch, paddingLeft: space.xs / 2, pointerEvents: 'none' },
+  maximum: { minWidth: size.touch, paddingLeft: space.xs, textAlign: 'right' },
   controls: { flexDirection: 'row', gap: space.md },
   snug: { gap: 0 }
 });

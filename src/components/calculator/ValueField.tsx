@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import type { Section } from '../../data/types';
 import { useDraft, useDraftStore, useLiveDraft } from '../../hooks/useDraft';
 import { fieldTextOf, finishTyping, typeValue } from '../../lib/draft';
 import { typeface } from '../../theme/fonts';
+import { useTextScale } from '../../theme/textScale';
 import { themedStyles } from '../../theme/theming';
 import { size, space, typeScale } from '../../theme/tokens';
 import { NumberField } from '../ui/NumberField';
@@ -15,14 +16,19 @@ type Props = { section: Section; fields: RowFields };
 export function ValueField({ section, fields }: Props): ReactNode {
   const styles = useStyles();
   const store = useDraftStore();
-  const { fontScale } = useWindowDimensions();
+  const scale = useTextScale();
   const live = useLiveDraft((draft) => fieldTextOf(draft, section));
   const text = useLive(live, () => fields.get(section.id), 'fieldText');
   // Each keystroke must redraw, or React would put back the text that it last drew.
-  const isInvalid = useDraft(({ typed }) => typed[section.id])?.slip === 'notWhole';
+  const slip = useDraft(({ typed }) => typed[section.id])?.slip;
+  const isInvalid = slip === 'notWhole';
+  // A slip's note can push the field out of view.
+  useEffect(() => {
+    if (slip && fields.get(section.id)?.isFocused()) fields.reveal(section.id);
+  }, [slip, fields, section]);
   const frame = {
-    width: size.touch * Math.max(1, fontScale),
-    height: Math.max(size.touch, typeScale.md.lineHeight * fontScale + space.xs)
+    width: size.touch * Math.max(1, scale),
+    height: Math.max(size.smallTouch, typeScale.md.lineHeight * scale + space.xs)
   };
   return (
     <View style={frame}>
@@ -46,9 +52,7 @@ const useStyles = themedStyles((palette) => ({
   value: {
     ...typeface.semibold,
     fontVariant: ['tabular-nums'],
-    textAlign: 'right',
-    paddingHorizontal: space.xs,
-    borderColor: 'transparent',
+    minHeight: 0,
     // A browser then lays out only the field when its number changes.
     ...Platform.select({ web: { position: 'absolute', contain: 'strict' } as const })
   },

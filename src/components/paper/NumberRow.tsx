@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useTextScale } from '../../theme/textScale';
 import { themedStyles } from '../../theme/theming';
-import { size, space } from '../../theme/tokens';
+import { fillsLine, size, space } from '../../theme/tokens';
 import { ErrorNote } from '../ui/ErrorNote';
-import { NumberField, type NumberFieldProps } from '../ui/NumberField';
+import { NumberField } from '../ui/NumberField';
+import type { SelectingFieldProps } from '../ui/SelectingField';
 import { Text } from '../ui/Text';
 
-type Props = Omit<NumberFieldProps, 'aria-label'> & {
+type Props = Omit<SelectingFieldProps, 'aria-label'> & {
   title: string;
   testID: string;
   error?: string;
@@ -14,11 +16,11 @@ type Props = Omit<NumberFieldProps, 'aria-label'> & {
 
 export function NumberRow({ title, error = '', ...field }: Props): ReactNode {
   const styles = useStyles();
-  const width = 1.5 * size.touch * useWindowDimensions().fontScale;
+  const scale = useTextScale();
   const errorId = `${field.testID}-error`;
   return (
     <View style={styles.row}>
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: 3 * size.touch * scale }]}>
         <Text>{title}</Text>
         <ErrorNote id={errorId} error={error} />
       </View>
@@ -27,7 +29,7 @@ export function NumberRow({ title, error = '', ...field }: Props): ReactNode {
         aria-label={title}
         aria-invalid={error !== ''}
         aria-describedby={error ? errorId : undefined}
-        style={[styles.field, error !== '' && styles.invalid, { width }]}
+        style={[styles.field, error !== '' && styles.invalid, { width: 1.5 * size.touch * scale }]}
       />
     </View>
   );
@@ -42,7 +44,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.xs
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 3 * size.touch },
-  field: { textAlign: 'right', backgroundColor: palette.page },
+  words: fillsLine,
+  field: { backgroundColor: palette.page },
   invalid: { borderColor: palette.danger }
 }));

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Exam, Setup } from '../../data/types';
 import { useKeptInView } from '../../hooks/useKeptInView';
-import { canTotal, formatOf } from '../../lib/format';
+import { canTotal } from '../../lib/format';
 import {
   askedNumbers,
   formFor,
@@ -17,7 +17,6 @@ import { lastSetupOf } from '../../store/drafts';
 import { themedStyles } from '../../theme/theming';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
-import { Confirm } from '../ui/Confirm';
 import { DialogFrame } from '../ui/Dialog';
 import { Group } from '../ui/Group';
 import { Heading } from '../ui/Heading';
@@ -51,11 +50,9 @@ export function PaperSheet({ exam, setup, onChoose, onClose }: Props): ReactNode
   // A number is not blamed while it is half typed, nor a blank before Done.
   const [typing, setTyping] = useState<NumberName>();
   const [hasTried, setHasTried] = useState(false);
-  const [isAsking, setIsAsking] = useState(false);
 
   const asked = askedNumbers(form);
   const { setup: chosen, errors } = readForm(exam, form);
-  const isUnchanged = chosen && formatOf(exam, chosen) === formatOf(exam, setup);
   const finish = (): void => {
     if (chosen) {
       onChoose(chosen);
@@ -94,11 +91,7 @@ export function PaperSheet({ exam, setup, onChoose, onClose }: Props): ReactNode
 
   const isTotalOffered = canTotal(exam, form.year);
   return (
-    <DialogFrame
-      isTall
-      name='This paper'
-      onDismiss={() => (isUnchanged ? onClose() : setIsAsking(true))}
-    >
+    <DialogFrame isTall name='This paper' onDismiss={finish}>
       <ScrollView {...view.scrollerProps}>
         <View {...view.contentProps} style={styles.content}>
           <Heading of='screen'>This paper</Heading>
@@ -152,15 +145,6 @@ export function PaperSheet({ exam, setup, onChoose, onClose }: Props): ReactNode
         <Button title='Cancel' look='secondary' onPress={onClose} style={styles.answer} />
         <Button testID='paper-done' title='Done' onPress={finish} style={styles.answer} />
       </View>
-      {isAsking && (
-        <Confirm
-          question='Discard these settings?'
-          consequence='The paper will stay as it was.'
-          verb='Discard'
-          onConfirm={onClose}
-          onCancel={() => setIsAsking(false)}
-        />
-      )}
     </DialogFrame>
   );
 }

@@ -1,72 +1,40 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { briefPaperText } from '../../lib/paperWording';
 import { testName } from '../../lib/testWording';
 import { dotted } from '../../lib/wording';
-import { chooseSetup } from '../../store/drafts';
-import { corner, space, typeScale } from '../../theme/tokens';
+import { corner } from '../../theme/tokens';
 import { Heading } from '../ui/Heading';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
-import { PaperSheet } from './PaperSheet';
 
-/** The Calculator's title, and under it the paper, which opens the "This paper" sheet. */
-export function PaperTitle(): ReactNode {
-  const store = useDraftStore();
-  const { exam, isEdit, stored } = store.getState();
-  const setup = useDraft((draft) => draft.setup);
-  const [isOpen, setIsOpen] = useState(false);
+/** The Calculator's title and its setup, as one button that opens the sheet. */
+export function PaperTitle({ onPress }: { onPress: () => void }): ReactNode {
+  const { exam, isEdit, stored } = useDraftStore().getState();
+  const setup = useDraft((draft) => briefPaperText(exam, draft.setup));
   const [title] = useState(isEdit && stored ? dotted('Edit', testName(stored.test)) : exam.name);
-  const paper = briefPaperText(exam, setup);
   return (
-    <View>
-      <Heading of='bar' style={styles.title}>
-        {title}
-      </Heading>
-      <Tappable
-        testID='paper'
-        aria-label={`This paper: ${paper}`}
-        style={styles.paper}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
-      >
+    <Tappable
+      testID='paper'
+      accessibilityHint='Opens the test setup'
+      style={styles.button}
+      onPress={onPress}
+    >
+      <Heading of='bar'>{title}</Heading>
+      <View style={styles.setup}>
         <Text variant='small' tone='accentInk' style={styles.words}>
-          {paper}
+          {setup}
         </Text>
-        {/* In a view, which long words cannot squeeze. */}
-        <View>
-          <Icon name='down' color='accentInk' />
-        </View>
-      </Tappable>
-      {isOpen && (
-        <PaperSheet
-          exam={exam}
-          setup={setup}
-          onClose={() => setIsOpen(false)}
-          onChoose={(chosen) => chooseSetup(store, chosen)}
-        />
-      )}
-    </View>
+        <Icon name='down' color='accentInk' />
+      </View>
+    </Tappable>
   );
 }
 
-const UNDER_TITLE = typeScale.md.lineHeight + space.xs / 2;
-
 const styles = StyleSheet.create({
-  title: { marginTop: space.xs, zIndex: 1, pointerEvents: 'none' },
-  // Reaches up behind the title's last line, to be a full touch target in a bar of two lines.
-  paper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    marginTop: -UNDER_TITLE,
-    paddingTop: UNDER_TITLE - space.xs / 2,
-    paddingBottom: space.xs,
-    borderRadius: corner.sm
-  },
+  button: { borderRadius: corner.sm },
+  setup: { flexDirection: 'row', alignItems: 'center' },
   words: { flexShrink: 1 }
 });

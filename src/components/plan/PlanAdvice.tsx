@@ -1,16 +1,15 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { planTitle } from '../../lib/planWording';
-import type { IconName } from '../../theme/icons';
 import { PlanHeading } from './PlanFrame';
 import { PlanLines } from './PlanLines';
 
-type Props = ComponentProps<typeof PlanLines> & { icon?: IconName };
+type Props = ComponentProps<typeof PlanLines> & { isOpen?: boolean; onToggle?: () => void };
 
 /** A plan's heading and its lines. */
-export function PlanAdvice({ icon, ...lines }: Props): ReactNode {
+export function PlanAdvice({ isOpen, onToggle, ...lines }: Props): ReactNode {
   return (
     <>
-      <PlanHeading title={planTitle(lines.plan)} icon={icon} />
+      <PlanHeading title={planTitle(lines.plan)} isOpen={isOpen} onToggle={onToggle} />
       <PlanLines {...lines} />
     </>
   );

@@ -4,24 +4,30 @@ import { useRoom } from '../../hooks/useRoom';
 import { ROUTE_NAMES } from '../../lib/planWording';
 import { changeSettings, usePlanRoute } from '../../store/preferences';
 import { reportWrite } from '../../store/toast';
-import type { IconName } from '../../theme/icons';
 import { size, space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
-const HEADING_HEIGHT = 28;
+type HeadingProps = { title: string; isOpen?: boolean; onToggle?: () => void };
 
-type HeadingProps = { title: string; icon?: IconName };
-
-export const PlanHeading = memo(function PlanHeading({ title, icon }: HeadingProps): ReactNode {
+export const PlanHeading = memo(function PlanHeading({
+  title,
+  isOpen,
+  onToggle
+}: HeadingProps): ReactNode {
+  const Frame = onToggle ? Tappable : View;
   return (
-    <View style={styles.heading}>
+    <Frame
+      {...(onToggle && { testID: 'plan-toggle', 'aria-expanded': isOpen, onPress: onToggle })}
+      style={styles.heading}
+    >
       <Text variant='eyebrow' tone='accentInk' style={styles.words}>
         {title}
       </Text>
-      {icon && <Icon name={icon} />}
-    </View>
+      {onToggle && <Icon name={isOpen ? 'down' : 'up'} />}
+    </Frame>
   );
 });
 
@@ -59,10 +65,16 @@ export function PlanFrame({ hasRoutes, onSwitch, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: HEADING_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  heading: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs
+  },
   words: { flexShrink: 1 },
   route: { gap: space.xs, paddingHorizontal: space.sm },
-  // A full touch target in a shorter row, which reaches into the margin above.
-  beside: { position: 'absolute', top: (HEADING_HEIGHT - size.touch) / 2, right: -space.sm },
+  beside: { position: 'absolute', top: 0, right: -space.sm },
   below: { alignSelf: 'flex-end' }
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Text as SvgText } from 'react-native-svg';
-import { useDrawnTextScale } from '../../hooks/useRoom';
 import { typeface } from '../../theme/fonts';
+import { useTextScale } from '../../theme/textScale';
 import { usePalette } from '../../theme/theming';
 import { typeScale } from '../../theme/tokens';
 
@@ -15,7 +15,7 @@ type Props = { kind: 'best' | 'latest'; x: number; y: number; plotWidth: number;
 /** Best is a diamond with its caption above; latest is a ring with its caption below. */
 export function ChartMark({ kind, x, y, plotWidth, caption }: Props): ReactNode {
   const { ink, page } = usePalette();
-  const scale = useDrawnTextScale();
+  const scale = useTextScale();
   const edge = Math.min(EDGE * scale, plotWidth / 2);
   const anchor = x < edge ? 'start' : x > plotWidth - edge ? 'end' : 'middle';
   const words = {

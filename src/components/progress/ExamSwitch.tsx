@@ -34,7 +34,7 @@ export function ExamSwitch({ exam, histories, onSwitch }: Props): ReactNode {
       {isOpen && (
         <Dialog name='Switch exam' onDismiss={close}>
           <View style={styles.list}>
-            <Heading of='screen'>Switch exam</Heading>
+            <Heading of='screen' style={styles.title}>Switch exam</Heading>
             {histories.map(({ examId, tests }) => (
               <ListRow
                 key={examId}
@@ -56,5 +56,6 @@ export function ExamSwitch({ exam, histories, onSwitch }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm, padding: space.lg }
+  title: { textAlign: 'center' },
+  list: { gap: space.sm, paddingVertical: space.lg, paddingHorizontal: space.sm }
 });

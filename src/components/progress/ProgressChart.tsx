@@ -9,7 +9,6 @@ import Svg, {
   type CircleProps
 } from 'react-native-svg';
 import type { Exam, PracticeTest } from '../../data/types';
-import { useDrawnTextScale } from '../../hooks/useRoom';
 import { shownRange, thinned, type ChartPoint } from '../../lib/chart';
 import { dayText } from '../../lib/dates';
 import type { ExamHistory } from '../../lib/history';
@@ -19,6 +18,7 @@ import { chartText } from '../../lib/testWording';
 import { dotted, percentText } from '../../lib/wording';
 import { useGoal } from '../../store/preferences';
 import { typeface } from '../../theme/fonts';
+import { useTextScale } from '../../theme/textScale';
 import { usePalette } from '../../theme/theming';
 import { size, space, typeScale } from '../../theme/tokens';
 import { Text } from '../ui/Text';
@@ -39,7 +39,7 @@ type CutoffProps = { exam: Exam; plotWidth: number; yOf: (composite: number) => 
 
 function CutoffLines({ exam, plotWidth, yOf }: CutoffProps): ReactNode {
   const palette = usePalette();
-  const scale = useDrawnTextScale();
+  const scale = useTextScale();
   const goal = useGoal(exam.id);
   return SCORES_WITH_CUTOFF.map((score) => {
     const cutoff = cutoffOf(exam, score);
@@ -73,7 +73,7 @@ function CutoffLines({ exam, plotWidth, yOf }: CutoffProps): ReactNode {
 
 function Plot({ exam, history, width }: Props & { width: number }): ReactNode {
   const { accent, page } = usePalette();
-  const scale = useDrawnTextScale();
+  const scale = useTextScale();
   const { tests } = history;
   const plotWidth = width - CUTOFF_LABEL_WIDTH * scale;
   // Evenly spaced, so that thirty papers of one day do not share a spot.

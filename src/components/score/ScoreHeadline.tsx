@@ -10,7 +10,7 @@ export function ScoreHeadline({ score, isNarrow, isStacked, children }: Props): 
   return (
     <View style={!isStacked && styles.headline}>
       <View>
-        <Text variant='caption' tone='onAccent' maxFontSizeMultiplier={2}>
+        <Text variant='caption' tone='onAccent'>
           {isNarrow ? 'Predicted' : 'Predicted score'}
         </Text>
         {score}
@@ -19,7 +19,7 @@ export function ScoreHeadline({ score, isNarrow, isStacked, children }: Props): 
         <Text
           variant='caption'
           tone='onAccent'
-          maxFontSizeMultiplier={2}
+
           style={!isStacked && styles.caption}
         >
           Composite

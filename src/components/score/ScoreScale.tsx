@@ -2,9 +2,9 @@ import { Fragment, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 import type { CutoffTable, Score } from '../../data/types';
-import { useDrawnTextScale } from '../../hooks/useRoom';
 import { scoreBands } from '../../lib/score';
 import { typeface } from '../../theme/fonts';
+import { useTextScale } from '../../theme/textScale';
 import { PALETTES } from '../../theme/palettes';
 import { space, typeScale } from '../../theme/tokens';
 import { useLive, type Live } from '../ui/useLive';
@@ -25,7 +25,7 @@ type Props = { table: CutoffTable; scoreLow: Score; scoreHigh: Score; composite:
 
 /** Bands as wide as their share of the composite. The words around it say all that it shows. */
 export function ScoreScale({ table, scoreLow, scoreHigh, composite }: Props): ReactNode {
-  const scale = useDrawnTextScale();
+  const scale = useTextScale();
   const [height, fontSize] = [BAND_HEIGHT * scale, typeScale.sm.fontSize * scale];
   return (
     <View aria-hidden style={styles.scale}>

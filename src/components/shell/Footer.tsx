@@ -6,17 +6,26 @@ import { useToast } from '../../store/toast';
 import { themedStyles } from '../../theme/theming';
 import { size, space } from '../../theme/tokens';
 
-type Props = { isAboveTabs?: boolean; children: ReactNode };
+type Props = {
+  isAboveTabs?: boolean;
+  /** For a first child that brings its own margin. */
+  isFlush?: boolean;
+  children: ReactNode;
+};
 
 /** Pinned under a screen's scroller. The toast stays clear of it. */
-export function Footer({ isAboveTabs, children }: Props): ReactNode {
+export function Footer({ isAboveTabs, isFlush, children }: Props): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const inset = useKeyboardHeight() > 0 ? 0 : bottom;
   useEffect(() => () => useToast.setState({ floor: undefined }), []);
   return (
     <View
-      style={[styles.footer, { paddingBottom: space.sm + (isAboveTabs ? 0 : inset) }]}
+      style={[
+        styles.footer,
+        isFlush && styles.flush,
+        { paddingBottom: space.sm + (isAboveTabs ? 0 : inset) }
+      ]}
       onLayout={({ nativeEvent: { layout } }) =>
         useToast.setState({ floor: layout.height + (isAboveTabs ? size.tabBar + bottom : 0) })
       }
@@ -34,5 +43,6 @@ const useStyles = themedStyles((palette) => ({
     borderTopWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.panel
-  }
+  },
+  flush: { paddingTop: 0 }
 }));

@@ -2,11 +2,13 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import { hideToastIf, hideToastLater, useToast } from '../../store/toast';
+import { hideToastIf, readingTime, useToast } from '../../store/toast';
+import { useTextScale } from '../../theme/textScale';
 import { themedStyles } from '../../theme/theming';
-import { corner, size, space } from '../../theme/tokens';
+import { corner, fillsLine, size, space } from '../../theme/tokens';
 import { Announced } from '../ui/Announced';
 import { Icon } from '../ui/Icon';
+import { isScreenReaderOn } from '../ui/screenReader';
 import { Tappable } from '../ui/Tappable';
 import { useShieldLastTap } from '../ui/TapShield';
 import { Text } from '../ui/Text';
@@ -18,14 +20,22 @@ export function Toast(): ReactNode {
   const floor = useToast((state) => state.message && state.floor);
   const { bottom } = useSafeAreaInsets();
   const hasKeyboard = useKeyboardHeight() > 0;
+  const flexBasis = 3 * size.touch * useTextScale();
   const shieldLastTap = useShieldLastTap();
-  useEffect(() => (message ? hideToastLater(message) : undefined), [message]);
+  useEffect(() => {
+    if (!message) return undefined;
+    const timer = setTimeout(async () => {
+      // Reaching a button by screen reader takes longer than any toast lasts.
+      if (!message.offer || !(await isScreenReaderOn())) hideToastIf((shown) => shown === message);
+    }, readingTime(message));
+    return () => clearTimeout(timer);
+  }, [message]);
 
   const clearance = floor ?? (hasKeyboard ? 0 : bottom + size.tabBar);
   const offer = message?.offer;
   return (
     <Announced
-      words={message?.text ?? ''}
+      words={`${message?.text ?? ''}${offer ? `. ${offer.title} button available` : ''}`}
       news={message?.id}
       style={[styles.layer, { bottom: clearance + space.sm }]}
     >
@@ -35,7 +45,7 @@ export function Toast(): ReactNode {
           testID='toast'
           style={[styles.toast, message.isError && styles.error]}
         >
-          <View style={styles.news}>
+          <View style={[styles.news, { flexBasis }]}>
             <Icon name={message.isError ? 'warning' : 'check'} color='page' />
             <Text variant='smallStrong' tone='page' style={styles.words}>
               {message.text}
@@ -75,9 +85,7 @@ const useStyles = themedStyles((palette) => ({
   },
   error: { backgroundColor: palette.danger },
   news: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 3 * size.touch,
+    ...fillsLine,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

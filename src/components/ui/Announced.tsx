@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View, type ViewProps } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
+import { announce } from './screenReader';
 
 type Props = ViewProps & {
   /** Spoken whenever `news` changes. */
@@ -14,9 +15,7 @@ const LIVE_REGION = Platform.select({ web: { role: 'status', 'aria-live': 'polit
 export function Announced({ words, news = words, ...rest }: Props): ReactNode {
   const lastNews = useRef(news);
   useEffect(() => {
-    if (news !== lastNews.current && words) {
-      AccessibilityInfo.announceForAccessibility(words);
-    }
+    if (news !== lastNews.current && words) announce(words);
     lastNews.current = news;
   }, [news, words]);
   return <View {...LIVE_REGION} {...rest} />;

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import type { IconName } from '../../theme/icons';
 import { themedStyles } from '../../theme/theming';
-import { corner, size, space } from '../../theme/tokens';
+import { corner, size, space, typeScale } from '../../theme/tokens';
 import { useReducedMotion } from '../../theme/useReducedMotion';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
+
+export const NOTE_HEIGHT = typeScale.xs.fontSize + 1;
 
 const TONES = {
   primary: 'onAccent',
@@ -21,6 +23,8 @@ type Props = Omit<TappableProps, 'children'> & {
   look?: Exclude<keyof typeof TONES, 'disabled'>;
   icon?: IconName;
   isSmall?: boolean;
+  /** Small print under the title. */
+  note?: string;
 };
 
 export function Button({
@@ -28,16 +32,19 @@ export function Button({
   look = 'primary',
   icon,
   isSmall,
+  note,
   style,
   ...rest
 }: Props): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  const noteId = useId();
   const shown = rest.disabled ? 'disabled' : look;
   return (
     <Tappable
+      {...(note && { 'aria-label': title, 'aria-describedby': noteId, accessibilityHint: note })}
       {...rest}
-      style={[styles.button, styles[shown], style]}
+      style={[styles.button, styles[shown], Boolean(note) && styles.noted, style]}
       pressedStyle={[
         look === 'primary' ? styles.deepened : styles.tinted,
         !isMotionReduced && styles.shrunk
@@ -47,6 +54,11 @@ export function Button({
       <Text variant={isSmall ? 'smallStrong' : 'strong'} tone={TONES[shown]} style={styles.caption}>
         {title}
       </Text>
+      {note ? (
+        <Text id={noteId} variant='caption' tone={TONES[shown]} style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
     </Tappable>
   );
 }
@@ -69,5 +81,7 @@ const useStyles = themedStyles((palette) => ({
   deepened: { backgroundColor: palette.accentDeep },
   tinted: { backgroundColor: palette.hairline },
   shrunk: { transform: [{ scale: 0.97 }] },
+  noted: { flexDirection: 'column', gap: 0 },
+  note: { lineHeight: NOTE_HEIGHT, textAlign: 'center' },
   caption: { flexShrink: 1, textAlign: 'center' }
 }));

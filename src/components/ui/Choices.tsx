@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../theme/theming';
-import { corner, size, space } from '../../theme/tokens';
+import { corner, space } from '../../theme/tokens';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -38,12 +38,7 @@ export function Choices<Value>({
             aria-label={choice.name}
             isSelected={isSelected}
             onPress={() => onChoose(choice.value)}
-            style={[
-              styles.choice,
-              !isSnug && styles.growing,
-              isSmall && styles.shared,
-              isSelected && styles.chosen
-            ]}
+            style={[styles.choice, !isSnug && styles.growing, isSelected && styles.chosen]}
           >
             <Text
               variant={isSmall ? 'smallStrong' : 'strong'}
@@ -60,6 +55,7 @@ export function Choices<Value>({
 }
 
 const useStyles = themedStyles((palette) => ({
+  // Choices that do not fit side by side stack.
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -72,14 +68,13 @@ const useStyles = themedStyles((palette) => ({
   },
   growing: { flexGrow: 1 },
   choice: {
+    flexShrink: 1,
     alignItems: 'center',
     paddingHorizontal: space.sm,
     borderWidth: 1.5,
     borderColor: 'transparent',
     borderRadius: corner.md - 2
   },
-  // Equal shares of the row, in which a title wraps before the row does.
-  shared: { flexBasis: 2 * size.touch, paddingHorizontal: space.xs },
   words: { textAlign: 'center' },
   chosen: { borderColor: palette.accentInk, backgroundColor: palette.accentWash }
 }));

@@ -44,5 +44,5 @@ export function Confirm({ question, consequence, verb, onConfirm, onCancel }: Pr
 const styles = StyleSheet.create({
   content: { padding: space.xl, gap: space.sm },
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.lg },
-  answer: { flexGrow: 1 }
+  answer: { flexGrow: 1, flexShrink: 1 }
 });

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme/theming';
 import { corner, size, space } from '../../theme/tokens';
@@ -20,6 +20,7 @@ export function DialogFrame({ name, onDismiss, isTall, children }: Props): React
   const { top, bottom } = useSafeAreaInsets();
   const shieldLastTap = useShieldLastTap();
   useEffect(() => {
+    Keyboard.dismiss();
     shieldLastTap();
     return shieldLastTap;
   }, [shieldLastTap]);

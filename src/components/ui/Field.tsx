@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { typeface } from '../../theme/fonts';
+import { MAX_TEXT_SCALE } from '../../theme/textScale';
 import { themedStyles, usePalette } from '../../theme/theming';
 import { corner, size, space, typeScale } from '../../theme/tokens';
 
@@ -12,6 +13,7 @@ export function Field({ style, ...rest }: Props): ReactNode {
     <TextInput
       autoComplete='off'
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       placeholderTextColor={usePalette().inkMuted}
       {...rest}
       style={[styles.field, style]}

@@ -1,12 +1,18 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../../theme/icons';
+import { useTextScale } from '../../theme/textScale';
 import { themedStyles } from '../../theme/theming';
-import { corner, size, space } from '../../theme/tokens';
+import { corner, fillsLine, size, space } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Pill } from './Pill';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+
+/** The width of "Macroeconomics". The row wraps before its words get less. */
+const LONGEST_WORD = 136;
+/** Below this, counting the text size, the icons give their room to the words. */
+const ROOMY_WIDTH = 350;
 
 type Props = {
   title: string;
@@ -21,15 +27,21 @@ type Props = {
 
 export function ListRow({ title, detail, note, icon, pill, testID, onPress }: Props): ReactNode {
   const styles = useStyles();
+  const scale = useTextScale();
+  const isRoomy = useWindowDimensions().width / scale >= ROOMY_WIDTH;
   const Frame = onPress ? Tappable : View;
   return (
-    <Frame testID={testID} {...(onPress && { onPress })} style={styles.row}>
-      {icon && (
+    <Frame
+      testID={testID}
+      {...(onPress && { onPress })}
+      style={[styles.row, !isRoomy && styles.snug]}
+    >
+      {icon && isRoomy && (
         <View style={styles.tile}>
           <Icon name={icon} color='accentInk' />
         </View>
       )}
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: LONGEST_WORD * scale }]}>
         <Text variant='strong'>{title}</Text>
         {detail ? (
           <Text variant='small' tone='inkMuted'>
@@ -38,7 +50,7 @@ export function ListRow({ title, detail, note, icon, pill, testID, onPress }: Pr
         ) : null}
       </View>
       {pill ? <Pill>{pill}</Pill> : null}
-      {onPress && <Icon name='right' />}
+      {onPress && isRoomy && !pill && <Icon name='right' />}
       {note && (
         <Text testID={note.testID} variant='small' tone='accentInk' style={styles.note}>
           {note.text}
@@ -70,6 +82,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.accentWash
   },
   note: { width: '100%', marginTop: space.xs },
-  // The basis wraps the row before a zoomed page squeezes its words.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 2 * size.touch, gap: space.xs / 2 }
+  snug: { paddingHorizontal: space.sm },
+  words: { ...fillsLine, gap: space.xs / 2 }
 }));

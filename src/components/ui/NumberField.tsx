@@ -1,45 +1,23 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Platform, Pressable, type TextInput, type TextInputProps } from 'react-native';
-import { Field } from './Field';
-import { selectText } from './selectText';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { space } from '../../theme/tokens';
+import { SelectingField, type SelectingFieldProps } from './SelectingField';
 
-export type NumberFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
-  ref: Ref<TextInput>;
-  'aria-label': string;
-  value: string;
-  onFocus: () => void;
-  onBlur: () => void;
-};
-
-/** Its number is selected on focus, and its Next keeps the keyboard open. */
-export function NumberField({ ref, onFocus, onBlur, ...rest }: NumberFieldProps): ReactNode {
-  const field = useRef<TextInput>(null);
-  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => field.current, []);
-  const [isFocused, setIsFocused] = useState(false);
+export function NumberField({ style, ...rest }: SelectingFieldProps): ReactNode {
   return (
-    // On Android a right-aligned field keeps a scroll that starts on it, and opens the keyboard.
-    // So touches reach it only once a tap on this view has given it the focus.
-    <Pressable
-      accessible={false}
-      pointerEvents={Platform.OS === 'android' && !isFocused ? 'box-only' : 'box-none'}
-      onPress={() => field.current?.focus()}
-    >
-      <Field
-        inputMode='numeric'
-        enterKeyHint='next'
-        submitBehavior='submit'
-        {...rest}
-        ref={field}
-        onFocus={() => {
-          if (field.current) selectText(field.current, rest.value);
-          setIsFocused(true);
-          onFocus();
-        }}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur();
-        }}
-      />
-    </Pressable>
+    <SelectingField
+      inputMode='numeric'
+      enterKeyHint='next'
+      {...rest}
+      style={[styles.number, style]}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  // On Android only a left-aligned field lets a scroll start on it.
+  number:
+    Platform.OS === 'android'
+      ? { textAlign: 'left', paddingLeft: space.sm, paddingRight: 0 }
+      : { textAlign: 'center', paddingHorizontal: 0 }
+});

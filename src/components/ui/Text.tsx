@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
 import { typeface } from '../../theme/fonts';
+import { MAX_TEXT_SCALE } from '../../theme/textScale';
 import { themedStyles } from '../../theme/theming';
 import { typeScale } from '../../theme/tokens';
 
@@ -30,6 +31,7 @@ export function Text({
   const tones = useTones();
   return (
     <PlainText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...rest}
       style={[variants[variant], tones[tone], tabular && styles.tabular, style]}
     />

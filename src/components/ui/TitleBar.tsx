@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space, typeScale } from '../../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 
 type Props = { onClose: () => void; trailingSpace?: number; children: ReactNode };
 
-/** The top of a screen that covers the tabs. It is never shorter than a text button in its corner. */
+/** The top of a screen that covers the tabs. */
 export function TitleBar({ onClose, trailingSpace = space.lg, children }: Props): ReactNode {
-  const minHeight = typeScale.md.lineHeight * useWindowDimensions().fontScale;
   return (
-    <View style={[styles.strip, { minHeight, paddingRight: trailingSpace }]}>
+    <View style={[styles.strip, { paddingRight: trailingSpace }]}>
       <IconButton icon='close' name='Close' testID='close' onPress={onClose} />
       <View style={styles.words}>{children}</View>
     </View>

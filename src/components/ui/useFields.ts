@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import type { TextInput } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform, type TextInput } from 'react-native';
 import { selectText } from './selectText';
 
 export type Fields = {
@@ -25,5 +25,11 @@ function createFields(): Fields {
 
 /** A form's text fields, by name. */
 export function useFields(): Fields {
+  useEffect(() => {
+    // Back hides Android's keyboard but leaves the focus, and a focused field cannot be entered.
+    if (Platform.OS !== 'android') return undefined;
+    const listener = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+    return () => listener.remove();
+  }, []);
   return useState(createFields)[0];
 }

@@ -1,6 +1,6 @@
 import type { MouseEvent, ReactNode } from 'react';
 import { Field } from './Field';
-import type { NumberFieldProps } from './NumberField';
+import type { SelectingFieldProps } from './SelectingField';
 import { selectText } from './selectText.web';
 
 // A click places the caret after the focus event, and in WebKit after the click event too.
@@ -10,16 +10,18 @@ const KEEP_SELECTED = {
   onClick: ({ currentTarget }: MouseEvent<HTMLInputElement>) => selectText(currentTarget)
 };
 
-export function NumberField({ onFocus, ...rest }: NumberFieldProps): ReactNode {
+export function SelectingField({
+  selects = true,
+  onFocus,
+  ...rest
+}: SelectingFieldProps): ReactNode {
   return (
     <Field
-      inputMode='numeric'
-      enterKeyHint='next'
       blurOnSubmit={false}
-      {...KEEP_SELECTED}
+      {...(selects && KEEP_SELECTED)}
       {...rest}
       onFocus={({ currentTarget }) => {
-        if (currentTarget instanceof HTMLInputElement) selectText(currentTarget);
+        if (selects && currentTarget instanceof HTMLInputElement) selectText(currentTarget);
         onFocus();
       }}
     />
