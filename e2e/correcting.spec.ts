@@ -1,4 +1,4 @@
-import { savedTest } from '../testing/papers';
+import { savedTest } from '../testing/examples';
 import { CLOSE_CALL, expect, test } from './support/app';
 
 test.describe('after Save', () => {

@@ -1,4 +1,4 @@
-import { savedTest } from '../testing/papers';
+import { savedTest } from '../testing/examples';
 import { expect, test } from './support/app';
 
 test('the grid offers no future day, and Reset keeps the picked one', async ({ app }) => {

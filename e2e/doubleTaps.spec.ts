@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { savedTest } from '../testing/papers';
+import { savedTest } from '../testing/examples';
 import { CLOSE_CALL, expect, test } from './support/app';
 
 const saved = savedTest('us-history', CLOSE_CALL);

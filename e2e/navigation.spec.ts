@@ -1,4 +1,4 @@
-import { savedTest } from '../testing/papers';
+import { savedTest } from '../testing/examples';
 import { expect, test } from './support/app';
 
 const saved = savedTest('biology', [30]);

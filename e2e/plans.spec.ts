@@ -1,5 +1,5 @@
 import { EXAMS } from '../src/data/catalog';
-import { savedTest } from '../testing/papers';
+import { savedTest } from '../testing/examples';
 import { expect, test } from './support/app';
 
 const PAPER = [38, 2, 2, 2, 4, 3];

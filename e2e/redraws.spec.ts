@@ -1,4 +1,4 @@
-import { savedTest } from '../testing/papers';
+import { savedTest } from '../testing/examples';
 import { expect, test } from './support/app';
 
 /** Runs in the page. Notes the test ID around each component that React redraws. */

@@ -1,4 +1,4 @@
-import { savedTest } from '../testing/papers';
+import { savedTest } from '../testing/examples';
 import released from '../testing/released/1.0.0.json';
 import withPapers from '../testing/released/1.1.0.json';
 import { App, expect, test } from './support/app';

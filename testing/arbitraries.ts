@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
-import { canTotal, formatOf, rowsOf } from '../src/lib/format';
-import { tidied } from '../src/lib/paper';
-import { rawFrom } from './papers';
+import { canTotal, formatOf, sectionsOf } from '../src/lib/setup/format';
+import { tidied } from '../src/lib/setup/setup';
+import { rawFrom } from './examples';
 
 /** Any paper in the format. Half are near zero, where plans are hardest. */
 export function anyRaw(format) {
@@ -37,7 +37,7 @@ export function anySetup({ exam, year }, { isWhole = false } = {}) {
       worksheet: maybe(anyWorksheet)
     })
     .chain((paper) => {
-      const ids = rowsOf(exam, { year, paper }).map(({ id }) => id);
+      const ids = sectionsOf(exam, { year, paper }).map(({ id }) => id);
       return maybe(fc.subarray(ids, { maxLength: isWhole ? 0 : ids.length - 1 })).map((leftOut) =>
         tidied(exam, { year, paper: { ...paper, leftOut } })
       );
@@ -45,7 +45,7 @@ export function anySetup({ exam, year }, { isWhole = false } = {}) {
 }
 
 /** Any settings with any marks. */
-export function anyPaper(bundled, options) {
+export function anyTest(bundled, options) {
   return anySetup(bundled, options).chain((setup) => {
     const format = formatOf(bundled.exam, setup);
     return anyRaw(format).map((raw) => ({ setup, format, raw }));

@@ -287,7 +287,7 @@ export const PUBLISHED_CASES = [
 ];
 
 /** null is a row left out. */
-export const PAPER_CASES = [
+export const SETUP_CASES = [
   {
     exam: 'calculus-ab',
     paper: { year: '2026-27' },

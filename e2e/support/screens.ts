@@ -1,4 +1,4 @@
-import { savedTest } from '../../testing/papers';
+import { savedTest } from '../../testing/examples';
 
 const tests = [
   savedTest('biology', [29, 4, 4, 4, 4, 2, 3], '2026-12-23'),

@@ -1,6 +1,6 @@
-import { FORMATS, rawFrom } from '../../testing/papers';
-import { predict } from '../lib/score';
-import { unitValuesOf } from '../lib/units';
+import { FORMATS, rawFrom } from '../../testing/examples';
+import { predict } from '../lib/score/score';
+import { unitValuesOf } from '../lib/score/units';
 import { EXAMS, findExam } from './catalog';
 
 test('23 exams have distinct ids, and eight change in May 2027', () => {
@@ -39,7 +39,7 @@ describe.each(FORMATS)('$name', (format) => {
       (sum, { section, unitValue }) => sum + section.maxRaw * unitValue,
       0
     );
-    expect(total).toBe(units.fullMarks);
+    expect(total).toBe(units.fullWorth);
     expect(Number.isSafeInteger(total * 2001)).toBe(true);
     expect(sections.reduce((sum, { weight }) => sum + weight, 0)).toBeCloseTo(1, 12);
   });
@@ -60,7 +60,7 @@ describe.each(FORMATS)('$name', (format) => {
   });
 
   test('zeros give a 1 and full marks a clear 5', () => {
-    const fullMarks = rawFrom(
+    const fullWorth = rawFrom(
       format,
       sections.map(({ maxRaw }) => maxRaw)
     );
@@ -69,6 +69,6 @@ describe.each(FORMATS)('$name', (format) => {
       scoreLow: 1,
       scoreHigh: 1
     });
-    expect(predict(format, fullMarks)).toEqual({ composite: 100, scoreLow: 5, scoreHigh: 5 });
+    expect(predict(format, fullWorth)).toEqual({ composite: 100, scoreLow: 5, scoreHigh: 5 });
   });
 });

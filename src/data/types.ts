@@ -44,7 +44,7 @@ export type Worksheet = {
 };
 
 /** Only what differs from the whole exam with estimated cutoffs. */
-export type PaperSettings = {
+export type SetupSettings = {
   questions?: number;
   /** Free response as one row, out of this many points. */
   freeResponsePoints?: number;
@@ -53,7 +53,7 @@ export type PaperSettings = {
 };
 
 /** Which paper of an exam was sat. */
-export type Setup = { year: FormatYear; paper: PaperSettings };
+export type Setup = { year: FormatYear; paper: SetupSettings };
 
 /** A paper's points are its share of full marks times `top`, rounded half up. */
 export type CutoffTable = {
@@ -92,7 +92,7 @@ export type PracticeTest = Prediction & {
   label?: string;
   raw: RawScores;
   formatYear: string;
-  paper?: PaperSettings;
+  paper?: SetupSettings;
   createdAt: number;
   updatedAt: number;
 };

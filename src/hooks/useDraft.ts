@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
-import type { Draft } from '../lib/draft';
+import type { Draft } from '../lib/draft/draft';
 import type { DraftStore } from '../store/drafts';
 
 export const DraftContext = createContext<DraftStore | null>(null);

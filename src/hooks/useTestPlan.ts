@@ -1,6 +1,6 @@
 import type { PracticeTest } from '../data/types';
-import { planFor, type Plan } from '../lib/plan';
-import { formatOfTest } from '../lib/records';
+import { planFor, type Plan } from '../lib/plan/plan';
+import { formatOfTest } from '../lib/history/records';
 import { useGoal, usePlanRoute } from '../store/preferences';
 
 /** The plan from a saved test to its exam's present goal. A test of an older format has none. */

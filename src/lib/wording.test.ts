@@ -1,8 +1,8 @@
-import { formatFor, paperFrom, savedTest } from '../../testing/papers';
+import { formatFor, testFrom, savedTest } from '../../testing/examples';
 import { examWithId } from '../data/catalog';
-import { briefPaperText, partsText } from './paperWording';
-import { planLineText } from './planWording';
-import { savedPaperText, savedText } from './testWording';
+import { briefSetupText, partsText } from './setup/setupWording';
+import { planLineText } from './plan/planWording';
+import { savedSetupText, savedText } from './history/historyWording';
 import { closeCallText, nextScoreText, percentText, spokenValue } from './wording';
 
 const history = formatFor('us-history');
@@ -73,7 +73,7 @@ test.each([
   [[null, null, null, null, 1, null], 'DBQ only'],
   [[1, null, null, null, 1, null], '2 of 6 sections']
 ])('%j is "%s"', (values, text) =>
-  expect(partsText(paperFrom('us-history', values).format)).toBe(text)
+  expect(partsText(testFrom('us-history', values).format)).toBe(text)
 );
 
 test('a saved test says how its paper differs', () => {
@@ -83,7 +83,7 @@ test('a saved test says how its paper differs', () => {
     worksheet: { total: 100, cutoffs: [1, 2, 3, 4] }
   };
   expect(
-    savedPaperText(savedTest('physics-1', [43, 22], '2027-01-04', { year: '2026-27', paper }))
+    savedSetupText(savedTest('physics-1', [43, 22], '2027-01-04', { year: '2026-27', paper }))
   ).toBe('May 2027 · 50 questions · 45 free-response points · Worksheet cutoffs');
 });
 
@@ -99,5 +99,5 @@ test.each([
   [{ questions: 50, freeResponsePoints: 45, worksheet }, '50 questions · Worksheet'],
   [{ questions: 50, leftOut: ['mc'], worksheet }, 'Free response only · Worksheet']
 ])('the title bar names %j as "%s"', (paper, text) => {
-  expect(briefPaperText(examWithId('chemistry'), { year: '2025-26', paper })).toBe(text);
+  expect(briefSetupText(examWithId('chemistry'), { year: '2025-26', paper })).toBe(text);
 });

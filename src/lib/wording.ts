@@ -1,6 +1,6 @@
 import type { CutoffTable, Format, Prediction, Section } from '../data/types';
-import { nextScore, scoreAt } from './score';
-import { toTenths } from './units';
+import { nextScore, scoreAt } from './score/score';
+import { toTenths } from './score/units';
 
 export const APP_NAME = 'Score Predictor';
 

@@ -8,7 +8,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Screen, ScreenBody } from '../components/ui/Screen';
 import { findExam } from '../data/catalog';
 import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
-import { examHistories } from '../lib/history';
+import { examHistories } from '../lib/history/history';
 import type { ScreenProps } from '../navigation/types';
 import { useSavedTests } from '../store/savedTests';
 

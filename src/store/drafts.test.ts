@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
-import { anyPaper } from '../../testing/arbitraries';
+import { anyTest } from '../../testing/arbitraries';
 import storage from '../../testing/memoryStorage';
-import { FORMATS } from '../../testing/papers';
+import { FORMATS } from '../../testing/examples';
 import { install, restart } from '../../testing/restart';
 import { examWithId } from '../data/catalog';
-import { reset, saveOffer, setValue } from '../lib/draft';
-import { predict } from '../lib/score';
+import { reset, saveOffer, setValue } from '../lib/draft/draft';
+import { predict } from '../lib/score/score';
 import { eraseAllData, loadAllData } from './allData';
 import { chooseSetup, hasUnsavedWork, lastSetupOf, openDraft, openEdit, showDraft } from './drafts';
 import { deleteTest } from './savedTests';
@@ -184,7 +184,7 @@ test('work is unsaved while any draft has marks, or the one on show has a date',
 
 test.each(FORMATS)('any paper of $name reopens in Edit with its settings and score', (bundled) =>
   fc.assert(
-    fc.asyncProperty(anyPaper(bundled), async ({ setup, format, raw }) => {
+    fc.asyncProperty(anyTest(bundled), async ({ setup, format, raw }) => {
       fc.pre(Object.values(raw).some(Boolean));
       install();
       const store = openDraft(bundled.exam);

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 import { DEFAULT_YEAR } from '../data/builders';
 import type { Exam, PracticeTest, Setup } from '../data/types';
-import { changeSetup } from '../lib/changeSetup';
-import { editDraft, isUnsaved, newDraft, type Draft, type Stored } from '../lib/draft';
-import { yearsOf } from '../lib/format';
-import { isOrdinary } from '../lib/paper';
-import { setupOf } from '../lib/records';
+import { changeSetup } from '../lib/draft/changeSetup';
+import { editDraft, isUnsaved, newDraft, type Draft, type Stored } from '../lib/draft/draft';
+import { yearsOf } from '../lib/setup/format';
+import { isOrdinary } from '../lib/setup/setup';
+import { setupOf } from '../lib/history/records';
 import { changeExamPref, usePreferences } from './preferences';
 import { findTest, useSavedTests } from './savedTests';
 import { hideToastIf, reportWrite } from './toast';

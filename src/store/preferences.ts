@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { ExamPref, Goal, PlanRoute, Settings } from '../data/types';
-import { DEFAULT_GOAL, DEFAULT_ROUTE } from '../lib/plan';
+import { DEFAULT_GOAL, DEFAULT_ROUTE } from '../lib/plan/plan';
 import {
   objectOrEmpty,
   parseJson,

@@ -1,5 +1,5 @@
 import storage from '../../testing/memoryStorage';
-import { savedTest } from '../../testing/papers';
+import { savedTest } from '../../testing/examples';
 import { install, restart } from '../../testing/restart';
 import { eraseAllData, loadAllData } from './allData';
 import {

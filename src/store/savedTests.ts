@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { PracticeTest } from '../data/types';
-import { inDateOrder } from '../lib/history';
+import { inDateOrder } from '../lib/history/history';
 import { isTest, parseJson } from './shapes';
 import { enqueue, type Device, type Outcome } from './storage';
 

@@ -1,10 +1,17 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { PracticeTest } from '../data/types';
-import { changeSetup } from '../lib/changeSetup';
+import { changeSetup } from '../lib/draft/changeSetup';
 import { dayOf } from '../lib/dates';
-import { dayTaken, firstSlip, hasMarks, isUnsaved, matchesStored, reset } from '../lib/draft';
-import { blankKind, editedTest, leavingOut, newTest, setupOf } from '../lib/records';
-import { savedText } from '../lib/testWording';
+import {
+  dayTaken,
+  firstSlip,
+  hasResults,
+  isUnsaved,
+  matchesStored,
+  reset
+} from '../lib/draft/draft';
+import { blankKind, editedTest, leavingOut, newTest, setupOf } from '../lib/history/records';
+import { savedText } from '../lib/history/historyWording';
 import { stillStored, type DraftStore } from './drafts';
 import { newId } from './newId';
 import { addTest, updateTest } from './savedTests';
@@ -24,7 +31,7 @@ function offerUntilChange(store: DraftStore, text: string, offer: Offer): void {
 export function resetDraft(store: DraftStore): void {
   const before = store.getState();
   store.setState(reset);
-  if (before.isEdit ? hasMarks(before) : isUnsaved(before))
+  if (before.isEdit ? hasResults(before) : isUnsaved(before))
     offerUntilChange(store, 'Results cleared', {
       title: 'Undo',
       accept: () => store.setState(before)
@@ -61,7 +68,7 @@ async function leaveOutInDraft(store: DraftStore, test: PracticeTest): Promise<v
 export async function saveDraft(store: DraftStore, way: 'new' | 'update'): Promise<boolean> {
   const draft = store.getState();
   const isRepeat = matchesStored(draft) && (!draft.isEdit || draft.stored?.isWriting);
-  if (isRepeat || firstSlip(draft) || !hasMarks(draft)) return false;
+  if (isRepeat || firstSlip(draft) || !hasResults(draft)) return false;
 
   const now = Date.now();
   const today = dayOf(now);

@@ -3,8 +3,8 @@ import { FORMAT_YEARS } from '../data/builders';
 import { EXAMS, findExam } from '../data/catalog';
 import type { ExamPref, PracticeTest, Settings } from '../data/types';
 import { isDay } from '../lib/dates';
-import { PAPER_LIMITS } from '../lib/paper';
-import { DEFAULT_GOAL, GOALS } from '../lib/plan';
+import { SETUP_LIMITS } from '../lib/setup/setup';
+import { DEFAULT_GOAL, GOALS } from '../lib/plan/plan';
 
 export type JsonObject = Record<string, unknown>;
 
@@ -13,16 +13,16 @@ const ScoreShape = v.picklist([1, 2, 3, 4, 5]);
 const wholeNumberIn = ([least, most]: readonly [number, number]): v.GenericSchema<number> =>
   v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
 
-const CutoffShape = wholeNumberIn([1, PAPER_LIMITS.worksheetTotal[1]]);
+const CutoffShape = wholeNumberIn([1, SETUP_LIMITS.worksheetTotal[1]]);
 
-const PaperShape = v.object({
-  questions: v.optional(wholeNumberIn(PAPER_LIMITS.questions)),
-  freeResponsePoints: v.optional(wholeNumberIn(PAPER_LIMITS.freeResponsePoints)),
+const SetupShape = v.object({
+  questions: v.optional(wholeNumberIn(SETUP_LIMITS.questions)),
+  freeResponsePoints: v.optional(wholeNumberIn(SETUP_LIMITS.freeResponsePoints)),
   leftOut: v.optional(v.array(v.string())),
   worksheet: v.optional(
     v.pipe(
       v.object({
-        total: wholeNumberIn(PAPER_LIMITS.worksheetTotal),
+        total: wholeNumberIn(SETUP_LIMITS.worksheetTotal),
         cutoffs: v.strictTuple([CutoffShape, CutoffShape, CutoffShape, CutoffShape])
       }),
       v.check(
@@ -45,7 +45,7 @@ const TestShape = v.object({
   scoreLow: ScoreShape,
   scoreHigh: ScoreShape,
   formatYear: v.string(),
-  paper: v.optional(PaperShape),
+  paper: v.optional(SetupShape),
   createdAt: v.number(),
   updatedAt: v.number()
 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import storage from '../../testing/memoryStorage';
-import { savedTest } from '../../testing/papers';
+import { savedTest } from '../../testing/examples';
 import { install, restart } from '../../testing/restart';
 import { eraseAllData, loadAllData } from './allData';
 import { changeExamPref, usePreferences } from './preferences';

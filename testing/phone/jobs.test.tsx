@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import storage from '../memoryStorage';
-import { savedTest } from '../papers';
+import { savedTest } from '../examples';
 import released from '../released/1.0.0.json';
 import {
   CLOSE_CALL,

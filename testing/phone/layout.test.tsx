@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import storage from '../memoryStorage';
-import { savedTest } from '../papers';
+import { savedTest } from '../examples';
 import {
   closeKeyboard,
   control,

@@ -6,7 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { PALETTES } from '../../src/theme/palettes';
 import storage from '../memoryStorage';
-import { savedTest } from '../papers';
+import { savedTest } from '../examples';
 import {
   back,
   control,

@@ -6,9 +6,9 @@ import { useKeptInView } from '../../hooks/useKeptInView';
 import { useRoom } from '../../hooks/useRoom';
 import { chooseSetup } from '../../store/drafts';
 import { space } from '../../theme/tokens';
-import { PaperSheet } from '../paper/PaperSheet';
-import { PaperTitle } from '../paper/PaperTitle';
-import { YearChoice } from '../paper/YearChoice';
+import { SetupSheet } from '../setup/SetupSheet';
+import { SetupTitle } from '../setup/SetupTitle';
+import { YearChoice } from '../setup/YearChoice';
 import { Footer } from '../shell/Footer';
 import { Disclosure } from '../ui/Disclosure';
 import { TitleBar } from '../ui/TitleBar';
@@ -44,7 +44,7 @@ export function Calculator({ onClose, onSaved }: Props): ReactNode {
   const plan = <LivePlan isOpen={isPlanOpen} onToggle={() => setChosenPlanState(!isPlanOpen)} />;
   const titleBar = (
     <TitleBar onClose={onClose} trailingSpace={RESET_WIDTH * room.textScale}>
-      {!isNarrow && <PaperTitle onPress={openSheet} />}
+      {!isNarrow && <SetupTitle onPress={openSheet} />}
     </TitleBar>
   );
   const save = <SaveButtons ref={saveButton} fields={fields} onSaved={onSaved} />;
@@ -62,7 +62,7 @@ export function Calculator({ onClose, onSaved }: Props): ReactNode {
         <View {...view.contentProps}>
           {isCramped && titleBar}
           <View style={[styles.rows, margins]}>
-            {isNarrow && <PaperTitle onPress={openSheet} />}
+            {isNarrow && <SetupTitle onPress={openSheet} />}
             <YearChoice />
             <Rows sections={format.sections} fields={fields} isNarrow={isNarrow}>
               <LabelAndDate
@@ -97,7 +97,7 @@ export function Calculator({ onClose, onSaved }: Props): ReactNode {
       )}
       {!isCramped && reset}
       {hasSheet && (
-        <PaperSheet
+        <SetupSheet
           exam={store.getState().exam}
           setup={store.getState().setup}
           onClose={() => setHasSheet(false)}

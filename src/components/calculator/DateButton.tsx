@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { useToday } from '../../hooks/useToday';
 import { briefDayText } from '../../lib/dates';
-import { dayTaken } from '../../lib/draft';
+import { dayTaken } from '../../lib/draft/draft';
 import { corner, size } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
-import { saveOffer, touch } from '../../lib/draft';
+import { saveOffer, touch } from '../../lib/draft/draft';
 import { GoalChips } from '../plan/GoalChips';
 
 /** Below this, the word "Goal" gives its room to the second Save button. */

@@ -1,6 +1,6 @@
 import { createContext, useContext, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useDraft } from '../../hooks/useDraft';
-import { planFor, type Plan } from '../../lib/plan';
+import { planFor, type Plan } from '../../lib/plan/plan';
 import { useGoal, usePlanRoute } from '../../store/preferences';
 
 const PlanContext = createContext<Plan | undefined>(undefined);

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Section } from '../../data/types';
-import { gainOn } from '../../lib/planLines';
+import { gainOn } from '../../lib/plan/planLines';
 import { useTextScale } from '../../theme/textScale';
 import { Pill } from '../ui/Pill';
 import { useDraftPlan } from './DraftPlan';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
-import { isLabelTooLong } from '../../lib/draft';
+import { isLabelTooLong } from '../../lib/draft/draft';
 import { MAX_LABEL_LENGTH } from '../../lib/labels';
 import { space } from '../../theme/tokens';
 import { Announced } from '../ui/Announced';

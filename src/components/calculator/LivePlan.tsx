@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
-import { touch } from '../../lib/draft';
-import { nextStepText, wordiestPlan } from '../../lib/planWording';
+import { touch } from '../../lib/draft/draft';
+import { nextStepText, wordiestPlan } from '../../lib/plan/planWording';
 import { PlanAdvice } from '../plan/PlanAdvice';
 import { PlanFrame } from '../plan/PlanFrame';
 import { SteadyBox } from '../ui/SteadyBox';

@@ -9,9 +9,9 @@ import {
 import type { CutoffTable, Format, Prediction } from '../../data/types';
 import { useDraft, useLiveDraft } from '../../hooks/useDraft';
 import type { Room } from '../../hooks/useRoom';
-import type { Draft } from '../../lib/draft';
-import { REST_ASSUMED } from '../../lib/paperWording';
-import { pointsOf, predict } from '../../lib/score';
+import type { Draft } from '../../lib/draft/draft';
+import { REST_ASSUMED } from '../../lib/setup/setupWording';
+import { pointsOf, predict } from '../../lib/score/score';
 import { closeCallText, nextScoreText, percentText, scoreText } from '../../lib/wording';
 import { typeScale } from '../../theme/tokens';
 import { LeadCard } from '../score/LeadCard';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAfterRedraw } from '../../hooks/useAfterRedraw';
 import { useDraftStore } from '../../hooks/useDraft';
-import { wasTyped } from '../../lib/draft';
+import { wasTyped } from '../../lib/draft/draft';
 import { resetDraft } from '../../store/saving';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';

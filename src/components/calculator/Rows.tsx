@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Section } from '../../data/types';
 import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
-import { taskOf } from '../../lib/format';
+import { sectionKey } from '../../lib/setup/format';
 import { SectionRow } from './SectionRow';
 import type { RowFields } from './useRowFields';
 
@@ -23,7 +23,7 @@ export function Rows({ sections, children, ...rest }: Props): ReactNode {
   return (
     <View onFocus={isFirstFrame ? () => setDrawn(drawn + 1) : undefined}>
       {sections.slice(0, count).map((section) => (
-        <SectionRow key={taskOf(section)} section={section} {...rest} />
+        <SectionRow key={sectionKey(section)} section={section} {...rest} />
       ))}
       {count > sections.length && children}
     </View>

@@ -4,7 +4,7 @@ import { useAfterRedraw } from '../../hooks/useAfterRedraw';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { useToday } from '../../hooks/useToday';
 import { briefDayText } from '../../lib/dates';
-import { dayTaken, firstSlip, hasMarks, saveOffer, showSlip } from '../../lib/draft';
+import { dayTaken, firstSlip, hasResults, saveOffer, showSlip } from '../../lib/draft/draft';
 import { saveDraft } from '../../store/saving';
 import { useTextScale } from '../../theme/textScale';
 import { size, space, typeScale } from '../../theme/tokens';
@@ -22,7 +22,7 @@ export function SaveButtons({ ref, fields, onSaved }: Props): ReactNode {
   const today = useToday();
   const afterRedraw = useAfterRedraw();
   const blocker = useDraft((draft) =>
-    firstSlip(draft) ? 'slip' : hasMarks(draft) ? undefined : 'allZeros'
+    firstSlip(draft) ? 'slip' : hasResults(draft) ? undefined : 'allZeros'
   );
   const offer = useDraft(saveOffer);
   const day = useDraft((draft) => dayTaken(draft, today));

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Section } from '../../data/types';
 import { useDraftStore, useLiveDraft } from '../../hooks/useDraft';
-import { setValue, stepValue, valueOf } from '../../lib/draft';
+import { setValue, stepValue, valueOf } from '../../lib/draft/draft';
 import { spokenValue } from '../../lib/wording';
 import { size, space } from '../../theme/tokens';
 import { Slider } from '../ui/slider/Slider';

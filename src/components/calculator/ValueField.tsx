@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import type { Section } from '../../data/types';
 import { useDraft, useDraftStore, useLiveDraft } from '../../hooks/useDraft';
-import { fieldTextOf, finishTyping, typeValue } from '../../lib/draft';
+import { fieldTextOf, finishTyping, typeValue } from '../../lib/draft/draft';
 import { typeface } from '../../theme/fonts';
 import { useTextScale } from '../../theme/textScale';
 import { themedStyles } from '../../theme/theming';

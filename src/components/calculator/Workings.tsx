@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CutoffTable, Format, RawScores } from '../../data/types';
 import { useDraft } from '../../hooks/useDraft';
-import { ROUTE_NAMES } from '../../lib/planWording';
+import { ROUTE_NAMES } from '../../lib/plan/planWording';
 import {
   CUTOFF_KEYS,
   cutoffOf,
@@ -10,9 +10,9 @@ import {
   predict,
   rawOf,
   SCORES_WITH_CUTOFF
-} from '../../lib/score';
+} from '../../lib/score/score';
 import { countText, percentText } from '../../lib/wording';
-import { contributions, weightText } from '../../lib/workings';
+import { contributions, weightText } from '../../lib/score/workings';
 import { space } from '../../theme/tokens';
 import { FactList } from '../ui/FactList';
 import { Text } from '../ui/Text';

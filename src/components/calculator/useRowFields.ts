@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { Section } from '../../data/types';
 import { useDraftStore } from '../../hooks/useDraft';
 import type { KeptInView } from '../../hooks/useKeptInView';
-import { fieldTextOf } from '../../lib/draft';
+import { fieldTextOf } from '../../lib/draft/draft';
 import { useFields, type Fields } from '../ui/useFields';
 
 export const LABEL_FIELD = 'label';

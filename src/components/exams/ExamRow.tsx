@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import type { Exam } from '../../data/types';
-import { formatOf } from '../../lib/format';
+import { formatOf } from '../../lib/setup/format';
 import { structureText } from '../../lib/wording';
 import { ListRow } from '../ui/ListRow';
 import { FIELD_ICONS } from './fieldIcons';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Day, PracticeTest } from '../../data/types';
-import { streakOf } from '../../lib/streak';
+import { streakOf } from '../../lib/history/streak';
 import { usePreferences } from '../../store/preferences';
 import { ListRow } from '../ui/ListRow';
 

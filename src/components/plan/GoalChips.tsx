@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
-import { GOALS } from '../../lib/plan';
+import { GOALS } from '../../lib/plan/plan';
 import { changeExamPref, useGoal } from '../../store/preferences';
 import { reportWrite } from '../../store/toast';
 import { space } from '../../theme/tokens';

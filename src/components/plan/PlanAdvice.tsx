@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { planTitle } from '../../lib/planWording';
+import { planTitle } from '../../lib/plan/planWording';
 import { PlanHeading } from './PlanFrame';
 import { PlanLines } from './PlanLines';
 

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRoom } from '../../hooks/useRoom';
-import { ROUTE_NAMES } from '../../lib/planWording';
+import { ROUTE_NAMES } from '../../lib/plan/planWording';
 import { changeSettings, usePlanRoute } from '../../store/preferences';
 import { reportWrite } from '../../store/toast';
 import { size, space } from '../../theme/tokens';

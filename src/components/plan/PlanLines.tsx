@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Plan } from '../../lib/plan';
-import { MAX_PLAN_LINES } from '../../lib/planLines';
-import { nextStepText, planLineText, planTargetText } from '../../lib/planWording';
+import type { Plan } from '../../lib/plan/plan';
+import { MAX_PLAN_LINES } from '../../lib/plan/planLines';
+import { nextStepText, planLineText, planTargetText } from '../../lib/plan/planWording';
 import { space } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 

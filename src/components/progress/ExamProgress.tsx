@@ -2,7 +2,7 @@ import { startTransition, useMemo, useState, type ReactElement, type ReactNode }
 import { StyleSheet, View } from 'react-native';
 import type { Exam, PracticeTest } from '../../data/types';
 import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
-import { historyOf } from '../../lib/history';
+import { historyOf } from '../../lib/history/history';
 import { labelFilter } from '../../lib/labels';
 import { countText } from '../../lib/wording';
 import { space } from '../../theme/tokens';

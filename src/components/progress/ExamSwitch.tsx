@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { examWithId } from '../../data/catalog';
 import type { Exam } from '../../data/types';
-import type { ExamHistory } from '../../lib/history';
+import type { ExamHistory } from '../../lib/history/history';
 import { countText } from '../../lib/wording';
 import { space } from '../../theme/tokens';
 import { FIELD_ICONS } from '../exams/fieldIcons';
@@ -34,7 +34,9 @@ export function ExamSwitch({ exam, histories, onSwitch }: Props): ReactNode {
       {isOpen && (
         <Dialog name='Switch exam' onDismiss={close}>
           <View style={styles.list}>
-            <Heading of='screen' style={styles.title}>Switch exam</Heading>
+            <Heading of='screen' style={styles.title}>
+              Switch exam
+            </Heading>
             {histories.map(({ examId, tests }) => (
               <ListRow
                 key={examId}

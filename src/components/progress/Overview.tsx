@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import type { Exam } from '../../data/types';
-import type { ExamHistory } from '../../lib/history';
-import { progressSummaryText } from '../../lib/testWording';
+import type { ExamHistory } from '../../lib/history/history';
+import { progressSummaryText } from '../../lib/history/historyWording';
 import { GoalChips } from '../plan/GoalChips';
 import { Text } from '../ui/Text';
 import { ProgressChart } from './ProgressChart';

@@ -9,12 +9,12 @@ import Svg, {
   type CircleProps
 } from 'react-native-svg';
 import type { Exam, PracticeTest } from '../../data/types';
-import { shownRange, thinned, type ChartPoint } from '../../lib/chart';
+import { shownRange, thinned, type ChartPoint } from '../../lib/history/chart';
 import { dayText } from '../../lib/dates';
-import type { ExamHistory } from '../../lib/history';
-import { isPart } from '../../lib/records';
-import { cutoffOf, SCORES_WITH_CUTOFF } from '../../lib/score';
-import { chartText } from '../../lib/testWording';
+import type { ExamHistory } from '../../lib/history/history';
+import { isPart } from '../../lib/history/records';
+import { cutoffOf, SCORES_WITH_CUTOFF } from '../../lib/score/score';
+import { chartText } from '../../lib/history/historyWording';
 import { dotted, percentText } from '../../lib/wording';
 import { useGoal } from '../../store/preferences';
 import { typeface } from '../../theme/fonts';

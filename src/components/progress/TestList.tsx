@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { PracticeTest } from '../../data/types';
 import { dayText } from '../../lib/dates';
-import { partText, testName } from '../../lib/testWording';
+import { partText, testName } from '../../lib/history/historyWording';
 import { dotted, percentText, scoreText } from '../../lib/wording';
 import { space } from '../../theme/tokens';
 import { ListRow } from '../ui/ListRow';

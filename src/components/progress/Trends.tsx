@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import type { PracticeTest } from '../../data/types';
-import { sectionTrends, trendText } from '../../lib/trends';
+import { sectionTrends, trendText } from '../../lib/history/trends';
 import { FactList } from '../ui/FactList';
 import { Group } from '../ui/Group';
 

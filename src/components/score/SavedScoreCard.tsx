@@ -4,10 +4,10 @@ import { examWithId } from '../../data/catalog';
 import type { PracticeTest } from '../../data/types';
 import { useRoom } from '../../hooks/useRoom';
 import { dayText } from '../../lib/dates';
-import { formatOf } from '../../lib/format';
-import { REST_ASSUMED } from '../../lib/paperWording';
-import { formatOfTest, isPart } from '../../lib/records';
-import { savedPaperText } from '../../lib/testWording';
+import { formatOf } from '../../lib/setup/format';
+import { REST_ASSUMED } from '../../lib/setup/setupWording';
+import { formatOfTest, isPart } from '../../lib/history/records';
+import { savedSetupText } from '../../lib/history/historyWording';
 import { percentText } from '../../lib/wording';
 import { space } from '../../theme/tokens';
 import { Text } from '../ui/Text';
@@ -23,7 +23,7 @@ export function SavedScoreCard({ test, caption, testID, onPress }: Props): React
   const { isNarrow } = useRoom();
   const scores = { scoreLow: test.scoreLow, scoreHigh: test.scoreHigh };
   const { table } = formatOfTest(test) ?? formatOf(examWithId(test.examId));
-  const notes = [savedPaperText(test), isPart(test) && REST_ASSUMED].filter(Boolean).join('\n');
+  const notes = [savedSetupText(test), isPart(test) && REST_ASSUMED].filter(Boolean).join('\n');
   const aside = !isNarrow && styles.right;
   return (
     <LeadCard isCompact={isNarrow} testID={testID} onPress={onPress}>

@@ -2,7 +2,7 @@ import { Fragment, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 import type { CutoffTable, Score } from '../../data/types';
-import { scoreBands } from '../../lib/score';
+import { scoreBands } from '../../lib/score/score';
 import { typeface } from '../../theme/fonts';
 import { useTextScale } from '../../theme/textScale';
 import { PALETTES } from '../../theme/palettes';
