@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
-import { canTotal, formatOf, sectionsOf } from '../src/lib/setup/format';
+import { canTotal, formatOf } from '../src/lib/setup/format';
 import { tidied } from '../src/lib/setup/setup';
 import { rawFrom } from './examples';
 
-/** Any paper in the format. Half are near zero, where plans are hardest. */
+/** Any results in the format. Half are near zero, where plans are hardest. */
 export function anyRaw(format) {
   const upTo = (share) =>
     fc.tuple(
@@ -18,16 +18,20 @@ export const anyGoal = fc.constantFrom(3, 4, 5);
 const anyCount = (min, max, prime) =>
   fc.oneof(fc.integer({ min, max }), fc.constantFrom(min, prime, max));
 
-const anyWorksheet = anyCount(20, 300, 293).chain((total) =>
-  fc
-    .uniqueArray(fc.integer({ min: 1, max: total }), { minLength: 4, maxLength: 4 })
-    .map((cutoffs) => ({ total, cutoffs: cutoffs.sort((a, b) => a - b) }))
-);
-
 const maybe = (arbitrary) => fc.oneof(fc.constant(undefined), arbitrary);
 
-/** Any settings that the sheet allows for one bundled format. */
-export function anySetup({ exam, year }, { isWhole = false } = {}) {
+const anyWorksheet = anyCount(20, 300, 293).chain((total) =>
+  fc.record({
+    total: fc.constant(total),
+    multipleChoice: maybe(fc.integer({ min: 1, max: total - 1 })),
+    cutoffs: fc
+      .uniqueArray(fc.integer({ min: 1, max: total }), { minLength: 4, maxLength: 4 })
+      .map((cutoffs) => cutoffs.sort((a, b) => a - b))
+  })
+);
+
+/** Any setup that the sheet allows for one bundled format. */
+export function anySetup({ exam, year }) {
   return fc
     .record({
       questions: maybe(anyCount(5, 150, 149)),
@@ -36,18 +40,16 @@ export function anySetup({ exam, year }, { isWhole = false } = {}) {
         : fc.constant(undefined),
       worksheet: maybe(anyWorksheet)
     })
-    .chain((paper) => {
-      const ids = sectionsOf(exam, { year, paper }).map(({ id }) => id);
-      return maybe(fc.subarray(ids, { maxLength: isWhole ? 0 : ids.length - 1 })).map((leftOut) =>
-        tidied(exam, { year, paper: { ...paper, leftOut } })
-      );
-    });
+    .map((settings) => tidied(exam, { ...settings, year }));
 }
 
-/** Any settings with any marks. */
-export function anyTest(bundled, options) {
-  return anySetup(bundled, options).chain((setup) => {
-    const format = formatOf(bundled.exam, setup);
-    return anyRaw(format).map((raw) => ({ setup, format, raw }));
+/** Any setup, with any sections skipped and any results. */
+export function anyTest(bundled, { isWhole = false } = {}) {
+  return anySetup(bundled).chain((setup) => {
+    const ids = formatOf(bundled.exam, setup).sections.map(({ id }) => id);
+    return maybe(fc.subarray(ids, { maxLength: isWhole ? 0 : ids.length - 1 })).chain((skipped) => {
+      const format = formatOf(bundled.exam, setup, skipped);
+      return anyRaw(format).map((raw) => ({ setup, format, raw }));
+    });
   });
 }

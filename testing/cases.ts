@@ -406,6 +406,27 @@ export const SETUP_CASES = [
     composite: 54.2,
     score: '3',
     why: 'the 2014 worksheet; our estimate says 3 or 4'
+  },
+  {
+    exam: 'biology',
+    paper: {
+      questions: 119,
+      freeResponsePoints: 40,
+      worksheet: { total: 150, multipleChoice: 90, cutoffs: [40, 60, 76, 92] }
+    },
+    raw: [95, 14],
+    composite: 61.9,
+    score: '5',
+    why: 'a worksheet with its own 60/40 weighting'
+  },
+  {
+    exam: 'chemistry',
+    paper: { worksheet: { total: 100, cutoffs: [27, 42, 58, 72] } },
+    raw: [26, null, null, null, null, null, null, null],
+    composite: 43.3,
+    score: '3',
+    restNeededFor4: 72,
+    why: 'multiple choice alone, on a worksheet'
   }
 ];
 

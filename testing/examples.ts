@@ -1,9 +1,9 @@
 import { EXAMS, examWithId } from '../src/data/catalog';
-import { formatOf, sectionsOf, yearsOf } from '../src/lib/setup/format';
+import { formatOf, yearsOf } from '../src/lib/setup/format';
 import { predict } from '../src/lib/score/score';
 
-export const formatFor = (examId, paper = {}, year = '2025-26') =>
-  formatOf(examWithId(examId), { year, paper });
+export const formatFor = (examId, { leftOut, ...settings } = {}, year = '2025-26') =>
+  formatOf(examWithId(examId), { ...settings, year }, leftOut);
 
 /** Every bundled format, named for a test's title. */
 export const FORMATS = EXAMS.flatMap((exam) =>
@@ -11,7 +11,7 @@ export const FORMATS = EXAMS.flatMap((exam) =>
     name: `${exam.name} ${year}`,
     exam,
     year,
-    ...formatOf(exam, { year, paper: {} })
+    ...formatOf(exam, { year })
   }))
 );
 
@@ -19,9 +19,9 @@ export function rawFrom(format, values) {
   return Object.fromEntries(format.sections.map(({ id }, index) => [id, values[index] ?? 0]));
 }
 
-/** `values` follow the paper's rows, and null leaves one out. */
+/** `values` follow the setup's sections, and null skips one. */
 export function testFrom(examId, values, settings = {}, year = '2025-26') {
-  const rows = sectionsOf(examWithId(examId), { year, paper: settings });
+  const rows = formatFor(examId, settings, year).sections;
   const leftOut = rows.filter((_, index) => values[index] === null).map(({ id }) => id);
   const paper = { ...settings, ...(leftOut.length > 0 && { leftOut }) };
   const format = formatFor(examId, paper, year);

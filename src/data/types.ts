@@ -40,22 +40,22 @@ export type Exam = {
 
 export type Worksheet = {
   total: number;
+  /** How much of `total` is multiple choice, where the worksheet has a weighting of its own. */
+  multipleChoice?: number;
   cutoffs: readonly [s2: number, s3: number, s4: number, s5: number];
 };
 
-/** Only what differs from the whole exam with estimated cutoffs. */
+/** Only what differs from the published exam with estimated cutoffs. */
 export type SetupSettings = {
   questions?: number;
-  /** Free response as one row, out of this many points. */
+  /** Free response as one total, out of this many points. */
   freeResponsePoints?: number;
-  leftOut?: readonly string[];
   worksheet?: Worksheet;
 };
 
-/** Which paper of an exam was sat. */
-export type Setup = { year: FormatYear; paper: SetupSettings };
+export type Setup = SetupSettings & { year: FormatYear };
 
-/** A paper's points are its share of full marks times `top`, rounded half up. */
+/** A test's points are its share of a perfect result times `top`, rounded half up. */
 export type CutoffTable = {
   top: number;
   /** The lowest points for each score. */
@@ -68,11 +68,11 @@ export type CutoffTable = {
   ranges?: Exam['cutoffRange'];
 };
 
-/** All that the rules need to know of a paper. */
+/** All that the rules need to know of a setup. */
 export type Format = {
-  /** The rows that were done. */
+  /** Those that count, in exam order. */
   sections: readonly Section[];
-  leftOut: readonly Section[];
+  skipped: readonly Section[];
   table: CutoffTable;
 };
 
@@ -92,7 +92,8 @@ export type PracticeTest = Prediction & {
   label?: string;
   raw: RawScores;
   formatYear: string;
-  paper?: SetupSettings;
+  /** The setup but for its year, and the ids of the skipped sections. */
+  paper?: SetupSettings & { leftOut?: readonly string[] };
   createdAt: number;
   updatedAt: number;
 };

@@ -26,6 +26,10 @@ export function shiftDay(day: Day, days: number): Day {
   return dayOf(addDays(parseISO(day), days));
 }
 
+export function startOfItsDay(moment: number): number {
+  return startOfDay(moment).getTime();
+}
+
 export function msUntilTomorrow(now: Date): number {
   return startOfDay(addDays(now, 1)).getTime() - now.getTime();
 }

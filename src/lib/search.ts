@@ -1,19 +1,25 @@
 import { LOOKALIKE_COURSES } from '../data/catalog';
 import type { Exam, ExamPref } from '../data/types';
-import { oncePer } from './oncePer';
+import { oncePer } from './memo';
 import { folded } from './typing';
 
 const SPACES_AND_PUNCTUATION = /[\s!-/:-@[-`{-~®\u2010-\u2027]+/;
 /** Words that people add to a course's name, and that tell no exam from another. */
 const FILLERS =
-  'and the for advanced placement exam exams test tests practice course class score scores calculator'.split(
+  'and the for advanced placement exam exams test tests practice mock course class score scores calculator'.split(
     ' '
   );
+/** "2027", "2025-26" or "May 2027", and the "20" or "202" on the way there. */
+const YEAR = /(\bmay\s+)?(19|20)\d{0,2}([-–/]\d{0,4})?(?!\d)/g;
+const NUMBERED_TEST = /\b(test|exam|practice|mock)\W*(\d+|one|two|three)\b/g;
 const MAX_RECENT = 3;
 
 function wordsOf(text: string): string[] {
   return folded(text.replace(/[.™]/g, ''))
-    .replace(/(phys\w*\s+)(ii?)\b/, (_, course: string, numeral: string) => course + numeral.length)
+    .replace(YEAR, ' ')
+    .replace(NUMBERED_TEST, ' ')
+    .replace(/(phys\w*\W+)(i|one)\b/, '$1 1')
+    .replace(/(phys\w*\W+)(ii|two)\b/, '$1 2')
     .split(SPACES_AND_PUNCTUATION)
     .filter((word) => word !== '' && !FILLERS.includes(word));
 }

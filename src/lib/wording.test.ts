@@ -1,8 +1,6 @@
-import { formatFor, testFrom, savedTest } from '../../testing/examples';
-import { examWithId } from '../data/catalog';
-import { briefSetupText, partsText } from './setup/setupWording';
+import { formatFor } from '../../testing/examples';
+import { settingsText, setupText } from './setup/setupWording';
 import { planLineText } from './plan/planWording';
-import { savedSetupText, savedText } from './history/historyWording';
 import { closeCallText, nextScoreText, percentText, spokenValue } from './wording';
 
 const history = formatFor('us-history');
@@ -55,49 +53,21 @@ test.each([
   [{ kind: 'pooled', gain: 36 }, '+36 more points across the other free-response tasks']
 ])('plan line %#', (line, text) => expect(planLineText({ kind: 'section', ...line })).toBe(text));
 
-test.each([
-  [[34, 2, 2, 1, 4, 3], '2027-01-06', undefined, 'Saved 3 or 4 (57.6%)'],
-  [[34, 2, 2, 1, 4, 3], '2027-01-04', 'AB', 'Saved 3 or 4 (57.6%) · AB · Jan 4'],
-  [[44], '2027-01-06', undefined, 'Saved 1 or 2 (32%) · Free response counted as 0'],
-  [[44, null, null, null, null, null], '2027-01-06', undefined, 'Saved 5 (80%, part)']
-])('the toast for %j on %s', (values, day, label, text) => {
-  expect(savedText('Saved', savedTest('us-history', values, day, { label }), '2027-01-06')).toBe(
-    text
-  );
-});
-
-test.each([
-  [[1, 1, 1, 1, 1, 1], 'Whole exam'],
-  [[1, null, null, null, null, null], 'Multiple choice only'],
-  [[null, 1, 1, 1, 1, 1], 'Free response only'],
-  [[null, null, null, null, 1, null], 'DBQ only'],
-  [[1, null, null, null, 1, null], '2 of 6 sections']
-])('%j is "%s"', (values, text) =>
-  expect(partsText(testFrom('us-history', values).format)).toBe(text)
-);
-
-test('a saved test says how its paper differs', () => {
-  const paper = {
-    questions: 50,
-    freeResponsePoints: 45,
-    worksheet: { total: 100, cutoffs: [1, 2, 3, 4] }
-  };
-  expect(
-    savedSetupText(savedTest('physics-1', [43, 22], '2027-01-04', { year: '2026-27', paper }))
-  ).toBe('May 2027 · 50 questions · 45 free-response points · Worksheet cutoffs');
-});
-
 test('a spoken value names its unit', () => {
   expect(spokenValue(choice, 1)).toBe('1 of 55 questions');
   expect(spokenValue(dbq, 4)).toBe('4 of 7 points');
 });
 
-const worksheet = { total: 100, cutoffs: [27, 42, 58, 72] };
-
-test.each([
-  [{ freeResponsePoints: 45 }, 'Whole exam'],
-  [{ questions: 50, freeResponsePoints: 45, worksheet }, '50 questions · Worksheet'],
-  [{ questions: 50, leftOut: ['mc'], worksheet }, 'Free response only · Worksheet']
-])('the title bar names %j as "%s"', (paper, text) => {
-  expect(briefSetupText(examWithId('chemistry'), { year: '2025-26', paper })).toBe(text);
+test('the title bar names what is set, and the sheet gives every number', () => {
+  const setup = {
+    year: '2026-27',
+    questions: 25,
+    freeResponsePoints: 45,
+    worksheet: { total: 100, multipleChoice: 60, cutoffs: [27, 42, 58, 72] }
+  };
+  expect([setupText({ year: '2025-26' }), setupText(setup), settingsText(setup)]).toEqual([
+    '',
+    'May 2027 format · 25 questions · One total · Worksheet',
+    '25 questions · One total of 45 · 100 worksheet points (60 for multiple choice): a 2 from 27, a 3 from 42, a 4 from 58, a 5 from 72'
+  ]);
 });

@@ -56,3 +56,5 @@ export function structureText({ sections }: Format): string {
   const tasks = sections.filter(({ kind }) => kind === 'fr').length;
   return `${countText(questions, 'question')} · ${countText(tasks, 'task')}`;
 }
+
+export const REST_ASSUMED = 'If the rest goes as well';

@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { Calculator } from '../components/calculator/Calculator';
-import { DraftPlan } from '../components/calculator/DraftPlan';
 import { Edit } from '../components/calculator/Edit';
 import { Redirect } from '../components/shell/Redirect';
 import { findExam } from '../data/catalog';
@@ -25,13 +24,11 @@ function OpenCalculator({ exam, edit }: { exam: Exam; edit?: string }): ReactNod
   if (!store) return <Redirect to='Home' reason="That test wasn't found, or can't be edited." />;
   return (
     <DraftContext value={store}>
-      <DraftPlan>
-        {edit === undefined ? (
-          <Calculator onClose={close} />
-        ) : (
-          <Edit onLeave={() => navigation.isFocused() && replace('TestDetail', { id: edit })} />
-        )}
-      </DraftPlan>
+      {edit === undefined ? (
+        <Calculator onClose={close} />
+      ) : (
+        <Edit onLeave={() => navigation.isFocused() && replace('TestDetail', { id: edit })} />
+      )}
     </DraftContext>
   );
 }

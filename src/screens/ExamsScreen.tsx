@@ -1,26 +1,22 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ExamRow } from '../components/exams/ExamRow';
+import { FIELD_ICONS } from '../components/exams/fieldIcons';
+import { ShelfHeading } from '../components/exams/ShelfHeading';
 import { Announced } from '../components/ui/Announced';
 import { Field } from '../components/ui/Field';
-import { Heading } from '../components/ui/Heading';
 import { Screen, ScreenBody } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { EXAMS } from '../data/catalog';
 import type { Exam } from '../data/types';
-import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
 import { searchExams, shelveExams } from '../lib/search';
 import { countText } from '../lib/wording';
 import type { ScreenProps } from '../navigation/types';
-import { usePreferences } from '../store/preferences';
+import { rememberedYear, usePreferences } from '../store/preferences';
 import { space } from '../theme/tokens';
-
-/** About a phone's screenful, with the headings. */
-const FIRST_ROWS = 9;
 
 export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
   const [query, setQuery] = useState('');
-  const isFirstFrame = useIsFirstFrame();
   const examPrefs = usePreferences((state) => state.examPrefs);
   const pick = useCallback(
     ({ id }: Exam) => navigation.navigate('Calculator', { examId: id }),
@@ -31,21 +27,25 @@ export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
   const found = matches?.length
     ? `${countText(matches.length, 'exam')} found`
     : `No exam matches that among the ${EXAMS.length} here. Try part of its name, like “bio”.`;
+  const row = (exam: Exam, isRecent: boolean = false): ReactNode => (
+    <ExamRow
+      key={isRecent ? `recent ${exam.id}` : exam.id}
+      exam={exam}
+      year={rememberedYear({ examPrefs }, exam)}
+      isRecent={isRecent}
+      onPick={pick}
+    />
+  );
   // One flat list, so that a search reorders rows and redraws none.
   const rows =
-    matches?.map((exam) => <ExamRow key={exam.id} exam={exam} onPick={pick} />) ??
+    matches?.map((exam) => row(exam)) ??
     shelveExams(EXAMS, examPrefs).flatMap(({ title, exams, isRecent }) => [
-      <Heading key={title} of='group' style={styles.shelf}>
-        {title}
-      </Heading>,
-      ...exams.map((exam) => (
-        <ExamRow
-          key={isRecent ? title + exam.id : exam.id}
-          exam={exam}
-          isRecent={isRecent}
-          onPick={pick}
-        />
-      ))
+      <ShelfHeading
+        key={title}
+        title={title}
+        icon={exams[0] && !isRecent ? FIELD_ICONS[exams[0].group] : 'calendar'}
+      />,
+      ...exams.map((exam) => row(exam, isRecent))
     ]);
   return (
     <Screen title='Exams'>
@@ -71,7 +71,7 @@ export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
             </Text>
           )}
         </Announced>
-        {isFirstFrame ? rows.slice(0, FIRST_ROWS) : rows}
+        {rows}
       </ScreenBody>
     </Screen>
   );
@@ -79,6 +79,5 @@ export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg },
-  found: { marginTop: space.sm },
-  shelf: { marginTop: space.sm }
+  found: { marginTop: space.sm }
 });

@@ -8,9 +8,7 @@ import { Button } from '../components/ui/Button';
 import { DeleteButton } from '../components/ui/DeleteButton';
 import { FactList } from '../components/ui/FactList';
 import { Heading } from '../components/ui/Heading';
-import { Notice } from '../components/ui/Notice';
 import { ScreenBody } from '../components/ui/Screen';
-import { useShieldLastTap } from '../components/ui/TapShield';
 import { Text } from '../components/ui/Text';
 import { TitleBar } from '../components/ui/TitleBar';
 import { examWithId } from '../data/catalog';
@@ -19,18 +17,16 @@ import { useExits } from '../hooks/useExits';
 import { dayText } from '../lib/dates';
 import { shownLabel } from '../lib/labels';
 import { yearText } from '../lib/setup/setupWording';
-import { bareInputs, blankKind, formatOfTest } from '../lib/history/records';
-import { blankText, resultText } from '../lib/history/historyWording';
+import { bareInputs, formatOfTest } from '../lib/history/records';
+import { resultText } from '../lib/history/historyWording';
 import { dotted } from '../lib/wording';
 import type { ScreenProps } from '../navigation/types';
 import { deleteTest, useSavedTests } from '../store/savedTests';
-import { leaveOutBlanks } from '../store/saving';
 import { reportDeletion } from '../store/toast';
 
 export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'>): ReactNode {
   const { close, replace } = useExits();
   const { top, bottom } = useSafeAreaInsets();
-  const shieldLastTap = useShieldLastTap();
   // Held while it is being deleted, so that it does not count as a bad link.
   const [deleting, setDeleting] = useState<PracticeTest>();
   const test =
@@ -40,7 +36,6 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
 
   const exam = examWithId(test.examId);
   const format = formatOfTest(test);
-  const blank = blankKind(test);
   const remove = async (): Promise<void> => {
     setDeleting(test);
     const outcome = await deleteTest(test.id);
@@ -60,17 +55,6 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
           test={test}
           caption={shownLabel(test.label) || 'Practice test'}
         />
-        {blank && (
-          <Notice
-            text={`${blankText(blank)}. If it was not done, score the rest as part of the exam.`}
-            action='Leave it out'
-            isCalm
-            onAction={() => {
-              shieldLastTap();
-              void leaveOutBlanks(test);
-            }}
-          />
-        )}
         {format ? (
           <>
             <SavedPlan test={test} format={format} />

@@ -1,222 +1,188 @@
 import * as fc from 'fast-check';
 import { anyTest } from '../../testing/arbitraries';
-import storage from '../../testing/memoryStorage';
+import { closeCalculator, openCalculator } from '../../testing/calculator';
 import { FORMATS } from '../../testing/examples';
+import storage from '../../testing/memoryStorage';
 import { install, restart } from '../../testing/restart';
 import { examWithId } from '../data/catalog';
-import { reset, saveOffer, setValue } from '../lib/draft/draft';
+import { resultsOf } from '../lib/draft/draft';
+import { droppedText } from '../lib/draft/draftWording';
 import { predict } from '../lib/score/score';
+import { formFor } from '../lib/setup/setupForm';
 import { eraseAllData, loadAllData } from './allData';
-import { chooseSetup, hasUnsavedWork, lastSetupOf, openDraft, openEdit, showDraft } from './drafts';
-import { deleteTest } from './savedTests';
-import { resetDraft, saveDraft } from './saving';
-import { useToast } from './toast';
+import { hasUnsavedWork, lastTestWithSettings } from './drafts';
+import { resetDraft } from './saving';
 
-const exam = examWithId('cs-principles');
-
-function enter(store, correct, label = '') {
-  store.setState((draft) => ({ ...setValue(draft, draft.format.sections[0], correct), label }));
-  return store;
-}
-
-const storedMarks = () => storage.parsed('tests').map(({ raw }) => raw.mc);
-const save = (store) => saveDraft(store, 'new');
-const offerOf = (store) => saveOffer(store.getState());
-const toast = () => useToast.getState().message;
+const YEAR = '2025-26';
+const worksheet = { total: 108, cutoffs: [33, 41, 54, 67] };
+const calculus = (editedId) => openCalculator('calculus-ab', editedId);
+const stored = () => storage.parsed('tests');
+const setDay = (day) =>
+  jest.spyOn(Date, 'now').mockReturnValue(new Date(2027, 0, day, 12).getTime());
 
 beforeEach(() => install());
-
-test('Save stores exactly the documented record', async () => {
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.UTC(2027, 0, 6, 12));
-  await save(enter(openDraft(exam), 61, '  AB '));
-  clock.mockRestore();
-  expect(storage.parsed('tests')).toEqual([
-    {
-      id: expect.stringMatching(/^[0-9a-f-]{36}$/),
-      examId: 'cs-principles',
-      takenOn: '2027-01-06',
-      label: 'AB',
-      raw: { mc: 61, create: 0 },
-      composite: 61,
-      scoreLow: 2,
-      scoreHigh: 3,
-      formatYear: '2025-26',
-      createdAt: 1_799_236_800_000,
-      updatedAt: 1_799_236_800_000
-    }
-  ]);
-});
-
-test('three taps store one test, and a fourth after the write none', async () => {
-  const store = enter(openDraft(exam), 40);
-  await Promise.all([save(store), save(store), save(store)]);
-  await save(store);
-  expect(storedMarks()).toEqual([40]);
-});
-
-test('all zeros are not saved', async () => {
-  await save(openDraft(exam));
-  expect(storage.parsed('tests')).toBeNull();
-});
-
-test('a paper entered while the last is being written is neither dropped nor marked saved', async () => {
-  const store = enter(openDraft(exam), 40);
-  const saves = [save(store)];
-  store.setState(reset);
-  saves.push(save(enter(store, 41)));
-  enter(store, 42);
-  await Promise.all(saves);
-  expect(storedMarks()).toEqual([40, 41]);
-  expect(offerOf(store)).toBe('either');
-});
-
-test('a rejected write says so and keeps the draft for another try', async () => {
-  const store = enter(openDraft(exam), 40, 'AB');
-  storage.writeFaults = [true];
-  await save(store);
-  expect(useToast.getState().message).toMatchObject({
-    text: "Couldn't save, try again",
-    isError: true
-  });
-  await save(store);
-  expect(storage.parsed('tests')).toMatchObject([{ label: 'AB', raw: { mc: 40 } }]);
+afterEach(() => {
+  closeCalculator();
+  jest.restoreAllMocks();
 });
 
 test('an unsaved draft is reopened; a saved or erased one is not', async () => {
-  const reopened = () => openDraft(exam).getState().raw.mc;
-  enter(openDraft(exam), 40);
-  expect(reopened()).toBe(40);
-  await save(openDraft(exam));
-  expect(reopened()).toBe(0);
-  enter(openDraft(exam), 41);
+  calculus().enter({ mc: 40 });
+  expect(calculus().values()[0]).toBe(40);
+  await calculus().save();
+  expect(calculus().values()[0]).toBeNull();
+  calculus().enter({ mc: 41 });
+  closeCalculator();
   await eraseAllData();
-  expect(reopened()).toBe(0);
+  expect(calculus().values()[0]).toBeNull();
 });
 
-test('an edit updates its test in place, each time, and leaves the draft alone', async () => {
-  await save(enter(openDraft(exam), 40, 'AB'));
-  const [{ id, createdAt }] = storage.parsed('tests');
-  enter(openDraft(exam), 7);
-
-  const edit = openEdit(exam, id);
-  await saveDraft(enter(edit, 50, 'AB'), 'update');
-  await saveDraft(enter(edit, 60, ''), 'update');
-  expect(storage.parsed('tests')).toMatchObject([{ id, createdAt, composite: 60 }]);
-  expect(storage.parsed('tests')[0]).not.toHaveProperty('label');
-  expect(openDraft(exam).getState().raw.mc).toBe(7);
-});
-
-test('after Save, Update corrects that test and Save new adds one', async () => {
-  const store = enter(openDraft(exam), 40);
-  await save(store);
-  await Promise.all([saveDraft(enter(store, 40, 'AB'), 'update'), saveDraft(store, 'update')]);
-  await save(enter(store, 50, 'CD'));
-  await saveDraft(enter(store, 51, 'CD'), 'update');
-  expect(storage.parsed('tests')).toMatchObject([
-    { label: 'AB', raw: { mc: 40 } },
-    { label: 'CD', raw: { mc: 51 } }
+test('a part is completed in Edit, which leaves the draft alone', async () => {
+  await calculus().enter({ mc: 33 }).set({ skipsBlanks: true, label: 'AB' }).save();
+  const [{ id, createdAt }] = stored();
+  calculus().enter({ mc: 7 });
+  const tasks = { frq1: 1, frq2: 2, frq3: 3, frq4: 4, frq5: 5, frq6: 0 };
+  await calculus(id).enter(tasks).set({ label: '' }).update();
+  expect(stored()).toMatchObject([{ id, createdAt, raw: { mc: 33, ...tasks } }]);
+  expect([stored()[0].paper, stored()[0].label, calculus().values()[0]]).toEqual([
+    undefined,
+    undefined,
+    7
   ]);
 });
 
-test('an Update after midnight leaves the date alone', async () => {
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date(2027, 0, 6, 23, 59).getTime());
-  const store = enter(openDraft(exam), 40);
-  await save(store);
-  clock.mockReturnValue(new Date(2027, 0, 7, 0, 1).getTime());
-  await saveDraft(enter(store, 41), 'update');
-  await save(enter(store, 42));
-  clock.mockRestore();
-  expect(storage.parsed('tests').map(({ takenOn }) => takenOn)).toEqual([
-    '2027-01-06',
-    '2027-01-07'
+test('an edit names the results that another year would drop', async () => {
+  const first = openCalculator('statistics');
+  const task = first.sections()[1];
+  await first.enter({ mc: 20, [task.id]: 3 }).save();
+  const edit = openCalculator('statistics', stored()[0].id);
+  expect(droppedText(edit.store.getState())).toBe('');
+  expect(droppedText(edit.setUp({ year: '2026-27' }).store.getState())).toContain(task.name);
+});
+
+test('results outlast a change of year, leaving and changing back', () => {
+  const first = openCalculator('statistics');
+  first.enter({ [first.sections()[1].id]: 3 });
+  expect(first.setUp({ year: '2026-27' }).values()[1]).toBeNull();
+  expect(openCalculator('statistics').setUp({ year: YEAR }).values()[1]).toBe(3);
+});
+
+test('one total is the sum of what the tasks count', () => {
+  expect(
+    calculus().enter({ frq1: 3, frq2: 34, frq3: 2 }).setUp({ isOneTotal: true }).values()
+  ).toEqual([null, 14]);
+});
+
+test('one total and a worksheet keep their numbers while switched off', () => {
+  const setup = { year: YEAR, freeResponsePoints: 45, worksheet };
+  const calculator = calculus().setUp(formFor(setup)).enter({ fr: 31 });
+  expect(calculator.setUp({ isOneTotal: false, hasWorksheet: false }).setup()).toEqual({
+    year: YEAR
+  });
+  calculator.setUp({ isOneTotal: true, hasWorksheet: true });
+  expect([calculator.setup(), calculator.values()]).toEqual([setup, [null, 31]]);
+});
+
+test('a worksheet’s own weighting decides its points', () => {
+  const biology = openCalculator('biology')
+    .setUp(
+      formFor({
+        year: YEAR,
+        questions: 119,
+        freeResponsePoints: 40,
+        worksheet: { ...worksheet, total: 150 }
+      })
+    )
+    .enter({ mc: 95, fr: 14 });
+  expect([
+    biology.points(),
+    biology.setUp({ texts: { worksheetMultipleChoice: '90' } }).points()
+  ]).toEqual([86, 93]);
+});
+
+test('the next test of the day takes the last one’s settings as corrected; a later one is offered them', async () => {
+  setDay(6);
+  await calculus()
+    .setUp(formFor({ year: YEAR, worksheet }))
+    .enter({ mc: 30 })
+    .set({ skipsBlanks: true })
+    .save();
+  expect([calculus().setup().worksheet, calculus().store.getState().skipsBlanks]).toEqual([
+    worksheet,
+    true
+  ]);
+  await calculus(stored()[0].id)
+    .setUp({ texts: { cutoff5: '68' } })
+    .update();
+  expect(calculus().setup().worksheet.cutoffs[3]).toBe(68);
+  setDay(7);
+  expect([calculus().setup(), calculus().store.getState().skipsBlanks]).toEqual([
+    { year: YEAR },
+    false
+  ]);
+  await calculus().enter({ mc: 31 }).save();
+  expect(lastTestWithSettings(examWithId('calculus-ab')).paper.worksheet.cutoffs[3]).toBe(68);
+});
+
+test('a change after Save is a test of its own once the Calculator was left', async () => {
+  setDay(6);
+  const first = calculus().enter({ mc: 30 }).set({ label: 'Ana' });
+  await first.save();
+  first.enter({ frq1: 1 });
+  setDay(9);
+  const later = calculus();
+  expect([later.offer(), later.store.getState().label]).toEqual(['save', '']);
+  await later.save();
+  expect(stored()).toMatchObject([
+    { takenOn: '2027-01-06', raw: { frq1: 0 } },
+    { takenOn: '2027-01-09', raw: { frq1: 1 } }
   ]);
 });
 
-test('a failed Update can be tried again, and one of a deleted test becomes a plain Save', async () => {
-  const store = enter(openDraft(exam), 40);
-  await save(store);
-  storage.writeFaults = [true];
-  await saveDraft(enter(store, 41), 'update');
-  expect(offerOf(store)).toBe('either');
-  await deleteTest(storage.parsed('tests')[0].id);
-  expect(offerOf(openDraft(exam))).toBe('save');
+test('an emptied draft is dated today again, and keeps a setup that no test has', () => {
+  const { store } = calculus()
+    .enter({ mc: 40 })
+    .setUp({ texts: { questions: '50' } })
+    .set({ takenOn: '2026-12-01' });
+  resetDraft(store);
+  expect([calculus().store.getState().takenOn, calculus().setup().questions]).toEqual([null, 50]);
 });
 
-test('a draft emptied by Reset starts fresh, and its paper is offered again', () => {
-  const store = enter(openDraft(exam), 40);
-  const setup = { year: '2025-26', paper: { questions: 50 } };
-  chooseSetup(store, setup);
-  store.setState({ takenOn: '2026-12-01' });
-  resetDraft(store);
-  expect(store.getState()).toMatchObject({ setup, takenOn: '2026-12-01' });
-  expect(openDraft(exam).getState()).toMatchObject({ takenOn: null, raw: { mc: 0 } });
-  expect([openDraft(exam).getState().setup.paper, lastSetupOf(exam)]).toEqual([{}, setup]);
-});
-
-test('Undo brings back an unsaved paper, and lapses with the next change or on leaving', () => {
-  const store = enter(openDraft(exam), 40, 'AB');
-  const leave = showDraft(store);
-  // A double tap must not take the offer away.
-  resetDraft(store);
-  resetDraft(store);
-  toast().offer.accept();
-  expect(store.getState()).toMatchObject({ raw: { mc: 40 }, label: 'AB' });
-  for (const moveOn of [() => enter(store, 1), leave]) {
-    resetDraft(store);
-    expect(toast().offer.title).toBe('Undo');
-    moveOn();
-    expect(toast()).toBeNull();
-  }
-});
-
-test('work is unsaved while any draft has marks, or the one on show has a date', async () => {
-  const store = enter(openDraft(exam), 40);
+test('work is unsaved while any draft has results, or the one on show has a date', async () => {
+  const calculator = calculus().enter({ mc: 40 });
   expect(hasUnsavedWork()).toBe(true);
-  await save(store);
+  await calculator.save();
   expect(hasUnsavedWork()).toBe(false);
-  const leave = showDraft(store);
-  resetDraft(store);
-  store.setState({ takenOn: '2026-12-01' });
+  resetDraft(calculator.store);
+  calculator.set({ takenOn: '2026-12-01' });
   expect(hasUnsavedWork()).toBe(true);
-  leave();
+  closeCalculator();
   expect(hasUnsavedWork()).toBe(false);
 });
 
-test.each(FORMATS)('any paper of $name reopens in Edit with its settings and score', (bundled) =>
+test.each(FORMATS)('any test of $name reopens in Edit with its setup and score', (bundled) =>
   fc.assert(
     fc.asyncProperty(anyTest(bundled), async ({ setup, format, raw }) => {
       fc.pre(Object.values(raw).some(Boolean));
+      closeCalculator();
       install();
-      const store = openDraft(bundled.exam);
-      chooseSetup(store, setup);
-      store.setState({ raw });
-      await save(store);
+      await openCalculator(bundled.exam.id)
+        .setUp(formFor(setup))
+        .enter(raw)
+        .set({ skipsBlanks: true })
+        .save();
+      closeCalculator();
       restart();
       await loadAllData();
-      const [saved] = storage.parsed('tests');
-      const edit = openEdit(bundled.exam, saved.id).getState();
-      expect([edit.setup, edit.raw, saved.raw, saved.paper ?? {}]).toEqual([
+      const [saved] = stored();
+      const edit = openCalculator(bundled.exam.id, saved.id);
+      expect([edit.setup(), resultsOf(edit.store.getState()).raw, saved.raw]).toEqual([
         setup,
         raw,
-        raw,
-        setup.paper
+        raw
       ]);
       expect(saved).toMatchObject({ ...predict(format, raw), formatYear: setup.year });
-      expect(openDraft(bundled.exam).getState().setup).toEqual({ year: setup.year, paper: {} });
     }),
     { numRuns: 20 }
   )
 );
-
-test("leaving out one student's blank rows does not change the paper for the next", async () => {
-  const setup = { year: '2025-26', paper: { questions: 50 } };
-  const store = openDraft(exam);
-  chooseSetup(store, setup);
-  await save(enter(store, 30));
-  toast().offer.accept();
-  await loadAllData();
-  expect(store.getState().setup.paper.leftOut).toEqual(['create']);
-  expect(reset(store.getState()).setup).toEqual(setup);
-  openDraft(exam);
-  expect(lastSetupOf(exam)).toEqual(setup);
-});

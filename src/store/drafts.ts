@@ -1,44 +1,32 @@
 import { createStore, type StoreApi } from 'zustand';
-import { DEFAULT_YEAR } from '../data/builders';
-import type { Exam, PracticeTest, Setup } from '../data/types';
-import { changeSetup } from '../lib/draft/changeSetup';
-import { editDraft, isUnsaved, newDraft, type Draft, type Stored } from '../lib/draft/draft';
-import { yearsOf } from '../lib/setup/format';
-import { isOrdinary } from '../lib/setup/setup';
-import { setupOf } from '../lib/history/records';
-import { changeExamPref, usePreferences } from './preferences';
-import { findTest, useSavedTests } from './savedTests';
-import { hideToastIf, reportWrite } from './toast';
+import type { Exam, FormatYear, PracticeTest } from '../data/types';
+import { dayOf } from '../lib/dates';
+import { editDraft, newDraft, onShow, reset, UNTIED, type Draft } from '../lib/draft/draft';
+import { isUnsaved, untied } from '../lib/draft/saveRules';
+import { hasSkipped, lastSaved, setupOf } from '../lib/history/records';
+import { setupKey } from '../lib/setup/format';
+import { hasSettings } from '../lib/setup/setup';
+import { changeExamPref, rememberedYear, usePreferences } from './preferences';
+import { findTest, testsOf, useSavedTests } from './savedTests';
+import { hideDraftToasts, reportWrite } from './toast';
 
 export type DraftStore = StoreApi<Draft>;
 
-const draftsByExam = new Map<string, DraftStore>();
-/** The paper of each exam's last finished draft, which may never have been saved. */
-const lastSetups = new Map<string, Setup>();
+/** The drafts that were left with something in them, by exam. */
+const keptDrafts = new Map<string, Draft | undefined>();
 let draftOnShow: DraftStore | undefined;
 
-/** `stored`, unless its test has since been deleted or changed by other means. */
-export function stillStored(stored: Stored | undefined): Stored | undefined {
-  const test = stored && findTest(stored.test.id);
-  return test && stored.versions.includes(test.updatedAt) ? stored : undefined;
+/** It carries on from the exam's last test, if that was saved today. */
+function freshDraft(exam: Exam): Draft {
+  const year = rememberedYear(usePreferences.getState(), exam);
+  const last = lastSaved(testsOf(exam.id));
+  return last && dayOf(last.createdAt) === dayOf(Date.now())
+    ? newDraft(exam, { ...setupOf(last), year }, hasSkipped(last))
+    : newDraft(exam, { year });
 }
 
-/** The exam's unsaved draft if it has one, or else a fresh one. */
 export function openDraft(exam: Exam): DraftStore {
-  const earlier = draftsByExam.get(exam.id);
-  if (earlier) {
-    const { setup: shown, setForClass: setup = shown, stored } = earlier.getState();
-    if (isUnsaved(earlier.getState())) {
-      if (stored && !stillStored(stored)) earlier.setState({ stored: undefined });
-      return earlier;
-    }
-    if (stored || !isOrdinary(setup.paper)) lastSetups.set(exam.id, setup);
-  }
-  const pref = usePreferences.getState().examPrefs.find(({ examId }) => examId === exam.id);
-  const year = yearsOf(exam).find((known) => known === pref?.formatYear) ?? DEFAULT_YEAR;
-  const fresh = createStore(() => newDraft(exam, { year, paper: {} }));
-  draftsByExam.set(exam.id, fresh);
-  return fresh;
+  return createStore(() => keptDrafts.get(exam.id) ?? freshDraft(exam));
 }
 
 /** A draft apart from the exam's own, which lasts only as long as its screen. */
@@ -48,41 +36,58 @@ export function openEdit(exam: Exam, testId: string): DraftStore | undefined {
   return setup ? createStore(() => editDraft(exam, setup, test)) : undefined;
 }
 
-/** Marks the draft as the one on screen, until the returned function is called. */
+function hasUnsavedSetup(draft: Draft): boolean {
+  const known = [onShow(freshDraft(draft.exam)).setup, ...testsOf(draft.exam.id).map(setupOf)];
+  const own = setupKey(onShow(draft).setup);
+  return !known.some((setup) => setup && setupKey(setup) === own);
+}
+
+/** What of a draft outlasts leaving it, if anything does. */
+function worthKeeping(draft: Draft): Draft | undefined {
+  if (draft.tie.test && !isUnsaved(draft)) return undefined;
+  const left = untied(draft);
+  // Results can be out of sight, in the other year's sections.
+  if (isUnsaved(left) || Object.values(left.entries).some((entry) => entry?.value)) return left;
+  return hasUnsavedSetup(left) ? { ...reset(left), takenOn: null } : undefined;
+}
+
+/** Makes the draft the one on screen, until the returned function is called. */
 export function showDraft(store: DraftStore): () => void {
   draftOnShow = store;
+  // Another window may delete or change the test just saved.
+  const stopFollowing = useSavedTests.subscribe(() => {
+    const { kind, test, isWriting } = store.getState().tie;
+    if (kind === 'saved' && !isWriting && findTest(test.id)?.updatedAt !== test.updatedAt)
+      store.setState({ tie: UNTIED });
+  });
   return () => {
     draftOnShow = undefined;
-    hideToastIf(({ offer }) => offer);
+    stopFollowing();
+    hideDraftToasts();
+    const draft = store.getState();
+    if (draft.tie.kind !== 'editing') keptDrafts.set(draft.exam.id, worthKeeping(draft));
   };
 }
 
-/** The exam's last paper, if it was not the ordinary one. */
-export function lastSetupOf({ id }: Exam): Setup | undefined {
-  let lastSaved: PracticeTest | undefined;
-  for (const test of useSavedTests.getState().tests)
-    if (test.examId === id && test.createdAt >= (lastSaved?.createdAt ?? 0)) lastSaved = test;
-  const setup = lastSetups.get(id) ?? (lastSaved && setupOf(lastSaved));
-  return setup && !isOrdinary(setup.paper) ? setup : undefined;
+export function lastTestWithSettings({ id }: Exam): PracticeTest | undefined {
+  return lastSaved(testsOf(id).filter((test) => hasSettings(test.paper) && setupOf(test)));
 }
 
-export function chooseSetup(store: DraftStore, setup: Setup): void {
-  const draft = store.getState();
-  store.setState(changeSetup(draft, setup));
-  // An old test's year says nothing of the next paper's.
-  if (setup.year !== draft.setup.year && !draft.isEdit)
-    void changeExamPref(draft.exam.id, { formatYear: setup.year }).then(reportWrite);
+export function rememberYear({ exam, tie }: Draft, formatYear: FormatYear): void {
+  // An old test's year says nothing of the next one's.
+  if (tie.kind !== 'editing') void changeExamPref(exam.id, { formatYear }).then(reportWrite);
 }
 
-/** Whether a restart would lose anything: marks anywhere, or the date and paper on screen. */
+/** Whether a restart would lose anything: a kept draft, or whatever is set on screen. */
 export function hasUnsavedWork(): boolean {
   const shown = draftOnShow?.getState();
-  if (shown && (shown.isEdit || shown.takenOn !== null || !isOrdinary(shown.setup.paper)))
-    return true;
-  return [...draftsByExam.values()].some((store) => isUnsaved(store.getState()));
+  if ([...keptDrafts].some(([examId, kept]) => kept && examId !== shown?.exam.id)) return true;
+  return (
+    shown !== undefined &&
+    (shown.tie.kind === 'editing' || shown.takenOn !== null || worthKeeping(shown) !== undefined)
+  );
 }
 
 export function discardDrafts(): void {
-  draftsByExam.clear();
-  lastSetups.clear();
+  keptDrafts.clear();
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
-import type { ExamPref, Goal, PlanRoute, Settings } from '../data/types';
+import { DEFAULT_YEAR } from '../data/builders';
+import type { Exam, ExamPref, FormatYear, Goal, PlanRoute, Settings } from '../data/types';
 import { DEFAULT_GOAL, DEFAULT_ROUTE } from '../lib/plan/plan';
 import {
   objectOrEmpty,
@@ -21,10 +22,23 @@ export const usePreferences = create<Preferences>(() => ({
   settings: settingsFrom({})
 }));
 
+export function prefOf(
+  { examPrefs }: Pick<Preferences, 'examPrefs'>,
+  examId: string
+): ExamPref | undefined {
+  return examPrefs.find((pref) => pref.examId === examId);
+}
+
+export function rememberedYear(
+  preferences: Pick<Preferences, 'examPrefs'>,
+  { id, formats }: Exam
+): FormatYear {
+  const year = prefOf(preferences, id)?.formatYear;
+  return year && year in formats ? year : DEFAULT_YEAR;
+}
+
 export function useGoal(examId: string): Goal {
-  return usePreferences(
-    ({ examPrefs }) => examPrefs.find((pref) => pref.examId === examId)?.goal ?? DEFAULT_GOAL
-  );
+  return usePreferences((preferences) => prefOf(preferences, examId)?.goal ?? DEFAULT_GOAL);
 }
 
 export function usePlanRoute(): PlanRoute {

@@ -88,7 +88,7 @@ test('bad and unknown records are hidden, future ones shown, and all are written
   expect(shown().tests).toEqual([future]);
 
   await addTest(third);
-  await updateTest({ ...future, label: 'AB' }, [future.updatedAt]);
+  await updateTest({ ...future, label: 'AB' }, future);
   await deleteTest(third.id);
   expect(storage.parsed('tests')).toEqual([...hidden, { ...future, label: 'AB' }]);
 });
@@ -102,7 +102,7 @@ test('a save before loading has finished keeps the history', async () => {
 
 test.each([
   ['save', () => addTest(second)],
-  ['edit', () => updateTest({ ...first, label: 'AB' }, [first.updatedAt])],
+  ['edit', () => updateTest({ ...first, label: 'AB' }, first)],
   ['delete', () => deleteTest(first.id)],
   ['erase', eraseAllData]
 ])('a rejected %s leaves the screen and storage as they were', async (_, change) => {
@@ -123,7 +123,7 @@ test('an edit does not bring back a test that was deleted elsewhere', async () =
   install({ tests: [first] });
   await loadAllData();
   storage.values.set('tests', '[]');
-  expect(await updateTest({ ...first, label: 'AB' }, [first.updatedAt])).toBe('gone');
+  expect(await updateTest({ ...first, label: 'AB' }, first)).toBe('gone');
   expect([shown().tests, storage.parsed('tests')]).toEqual([[], []]);
 });
 
@@ -132,7 +132,7 @@ test('an edit does not overwrite one made elsewhere', async () => {
   await loadAllData();
   const elsewhere = { ...first, label: 'theirs', updatedAt: first.updatedAt + 1 };
   storage.values.set('tests', JSON.stringify([elsewhere]));
-  expect(await updateTest({ ...first, label: 'ours' }, [first.updatedAt])).toBe('changed');
+  expect(await updateTest({ ...first, label: 'ours' }, first)).toBe('changed');
   expect([shown().tests, storage.parsed('tests')]).toEqual([[elsewhere], [elsewhere]]);
 });
 
@@ -145,9 +145,7 @@ test('the size limit counts UTF-8 bytes and refuses only new tests', async () =>
   expect(await addTest(second)).toBe('done');
   expect(Buffer.byteLength(storage.values.get('tests'))).toBe(1_800_000);
   expect(await addTest(third)).toBe('full');
-  expect(await updateTest({ ...first, label: 'longer than it was' }, [first.updatedAt])).toBe(
-    'done'
-  );
+  expect(await updateTest({ ...first, label: 'longer than it was' }, first)).toBe('done');
   expect(await deleteTest(first.id)).toBe('done');
   expect(shown().tests).toEqual([second]);
 });

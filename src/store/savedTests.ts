@@ -30,6 +30,11 @@ export function findTest(id: string): PracticeTest | undefined {
   return useSavedTests.getState().tests.find((test) => test.id === id);
 }
 
+/** Oldest first. */
+export function testsOf(examId: string): PracticeTest[] {
+  return useSavedTests.getState().tests.filter((test) => test.examId === examId);
+}
+
 function show(text: string | null, records: readonly unknown[]): void {
   const checked = new Set<unknown>(useSavedTests.getState().tests);
   const usable = records.filter(
@@ -87,15 +92,12 @@ export function addTest(test: PracticeTest): Promise<Outcome> {
 }
 
 /** Refuses to overwrite a version of the test that the editor has not seen. */
-export function updateTest(
-  changed: PracticeTest,
-  knownVersions: readonly number[]
-): Promise<Outcome> {
+export function updateTest(changed: PracticeTest, seen: PracticeTest): Promise<Outcome> {
   return enqueue(async (device) => {
     const { records, tests } = await reread(device);
     const test = tests.find((candidate) => candidate.id === changed.id);
     if (!test) return 'gone';
-    if (!knownVersions.includes(test.updatedAt)) return 'changed';
+    if (test.updatedAt !== seen.updatedAt) return 'changed';
     return write(
       device,
       records.map((record) => (record === test ? changed : record))

@@ -1,28 +1,42 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import type { PracticeTest } from '../data/types';
-import { changeSetup } from '../lib/draft/changeSetup';
 import { dayOf } from '../lib/dates';
 import {
-  dayTaken,
-  firstSlip,
+  blanksOf,
   hasResults,
-  isUnsaved,
-  matchesStored,
-  reset
+  onShow,
+  reset,
+  resultsOf,
+  UNTIED,
+  type Draft
 } from '../lib/draft/draft';
-import { blankKind, editedTest, leavingOut, newTest, setupOf } from '../lib/history/records';
+import { skipText } from '../lib/draft/draftWording';
+import { acceptSlips, firstSlip } from '../lib/draft/entering';
+import { dayTaken, isUnsaved, type SaveWay } from '../lib/draft/saveRules';
 import { savedText } from '../lib/history/historyWording';
-import { stillStored, type DraftStore } from './drafts';
+import { editedTest, newTest } from '../lib/history/recording';
+import { countText, dotted } from '../lib/wording';
+import type { DraftStore } from './drafts';
 import { newId } from './newId';
-import { addTest, updateTest } from './savedTests';
-import { hideToastIf, reportWrite, showToast, type Offer } from './toast';
+import { addTest, testsOf, updateTest } from './savedTests';
+import { hideToastIf, reportSave, reportWrite, showToast, type Offer } from './toast';
+
+/** Leaving a field or tapping a goal changes none of this. */
+function gistOf(draft: Draft): string {
+  return JSON.stringify([
+    resultsOf(draft).raw,
+    blanksOf(draft).length,
+    draft.form,
+    draft.label,
+    draft.takenOn
+  ]);
+}
 
 /** The offer lapses with the next change, which accepting it would overwrite. */
 function offerUntilChange(store: DraftStore, text: string, offer: Offer): void {
   showToast(text, { offer });
-  const stop = store.subscribe((draft, before) => {
-    const fields = ['raw', 'label', 'takenOn', 'format'] as const;
-    if (fields.every((field) => shallow(draft[field], before[field]))) return;
+  const gist = gistOf(store.getState());
+  const stop = store.subscribe((draft) => {
+    if (gistOf(draft) === gist) return;
     stop();
     hideToastIf((message) => message.offer === offer);
   });
@@ -31,75 +45,91 @@ function offerUntilChange(store: DraftStore, text: string, offer: Offer): void {
 export function resetDraft(store: DraftStore): void {
   const before = store.getState();
   store.setState(reset);
-  if (before.isEdit ? hasResults(before) : isUnsaved(before))
+  if (before.tie.kind === 'editing' ? hasResults(before) : isUnsaved(before))
     offerUntilChange(store, 'Results cleared', {
       title: 'Undo',
       accept: () => store.setState(before)
     });
 }
 
-/** Turns a test with nothing in one kind of row into a part of the exam. Gives it back if stored. */
-export async function leaveOutBlanks(test: PracticeTest): Promise<PracticeTest | undefined> {
-  const kind = blankKind(test);
-  if (!kind) return undefined;
-  const part = leavingOut(test, kind, Date.now());
-  const outcome = await updateTest(part, [test.updatedAt]);
-  if (outcome !== 'done') return void reportWrite(outcome);
-  showToast(savedText('Updated', part, dayOf(part.updatedAt)));
-  return part;
+/** The screen keeps its results, which may have been meant for a new test. */
+function undoOffer(store: DraftStore, before: PracticeTest, updated: PracticeTest): Offer {
+  const accept = async (): Promise<void> => {
+    const retie = (test: PracticeTest, isWriting?: boolean): void => {
+      if (store.getState().tie.test === updated)
+        store.setState({ tie: { kind: 'saved', test, isWriting } });
+    };
+    retie(updated, true);
+    const outcome = await updateTest(before, updated);
+    retie(outcome === 'done' ? before : updated);
+    if (outcome !== 'done') return reportWrite(outcome, undoOffer(store, before, updated));
+    showToast('Update undone');
+  };
+  return { title: 'Undo', accept };
 }
 
-async function leaveOutInDraft(store: DraftStore, test: PracticeTest): Promise<void> {
-  const part = await leaveOutBlanks(test);
-  const setup = part && setupOf(part);
-  if (!setup || store.getState().stored?.test !== test) return;
-  const draft = changeSetup(store.getState(), setup);
-  store.setState({
-    ...draft,
-    setForClass: store.getState().setup,
-    stored: { test: part, format: draft.format, versions: [part.updatedAt] }
-  });
+function skipOffer(store: DraftStore, count: number): Offer {
+  const gist = (): string => gistOf({ ...store.getState(), skipsBlanks: true });
+  const offered = gist();
+  const offer = {
+    title: skipText(count),
+    accept: async (): Promise<void> => {
+      store.setState({ skipsBlanks: true });
+      // By the time of a retry, the screen may hold the next student's results.
+      if (gist() === offered) await saveDraft(store, 'update', offer);
+    }
+  };
+  return offer;
 }
 
 /**
- * Stores the paper once, however often it is called: as a new test, or over the one that the draft
- * was opened on or last saved as. Tells whether this call stored it.
+ * Stores the draft once, however often it is called: as a new test, or over the one that it is
+ * tied to. Tells whether this call stored it. A failure offers `retry`.
  */
-export async function saveDraft(store: DraftStore, way: 'new' | 'update'): Promise<boolean> {
-  const draft = store.getState();
-  const isRepeat = matchesStored(draft) && (!draft.isEdit || draft.stored?.isWriting);
-  if (isRepeat || firstSlip(draft) || !hasResults(draft)) return false;
-
+export async function saveDraft(store: DraftStore, way: SaveWay, retry?: Offer): Promise<boolean> {
   const now = Date.now();
   const today = dayOf(now);
-  const replaced = way === 'update' ? draft.stored : undefined;
-  // A correction after midnight leaves an untouched date alone.
-  const takenOn =
-    replaced && draft.takenOn === null ? replaced.test.takenOn : dayTaken(draft, today);
-  const test = replaced
-    ? editedTest(replaced.test, draft, takenOn, now)
-    : newTest(draft, newId(), takenOn, now);
-  const stored = { test, format: draft.format, versions: [...(replaced?.versions ?? []), now] };
-  store.setState({ stored: { ...stored, isWriting: true } });
-
-  const outcome = await (replaced ? updateTest(test, replaced.versions) : addTest(test));
-
-  // During the write the user may have moved on to another paper.
-  const isCurrent = store.getState().stored?.test === test;
-  if (outcome !== 'done') {
-    const earlier = draft.isEdit ? draft.stored : stillStored(draft.stored);
-    if (isCurrent) store.setState({ stored: earlier && { ...earlier, isWriting: false } });
-    reportWrite(outcome);
+  if (firstSlip(store.getState(), now)) return false;
+  store.setState(acceptSlips);
+  const draft = store.getState();
+  const { exam, label, tie } = draft;
+  const isEdit = tie.kind === 'editing';
+  const replaced = way === 'update' ? tie.test : undefined;
+  if (!hasResults(draft) || (replaced && tie.isWriting) || !(isEdit || isUnsaved(draft)))
     return false;
-  }
-  if (isCurrent) store.setState({ stored });
-  const text = savedText(replaced && !draft.isEdit ? 'Updated' : 'Saved', test, today);
-  // Edit returns to Test Detail, which makes the same offer.
-  if (blankKind(test) && isCurrent && matchesStored(store.getState()) && !draft.isEdit)
-    offerUntilChange(store, text, {
-      title: 'Leave it out',
-      accept: () => void leaveOutInDraft(store, test)
-    });
+
+  const sitting = {
+    ...resultsOf(draft),
+    setup: onShow(draft).setup,
+    label,
+    takenOn: dayTaken(draft, way, today)
+  };
+  const test = replaced
+    ? editedTest(replaced, sitting, now)
+    : newTest(newId(), exam.id, sitting, now);
+  const kind = isEdit ? 'editing' : 'saved';
+  store.setState({ tie: { kind, test, isWriting: true } });
+
+  const outcome = await (replaced ? updateTest(test, replaced) : addTest(test));
+
+  const isLost = !isEdit && (outcome === 'gone' || outcome === 'changed');
+  // During the write the user may have moved on to another test.
+  const isCurrent = store.getState().tie.test === test;
+  if (isCurrent)
+    store.setState({ tie: outcome === 'done' ? { kind, test } : isLost ? UNTIED : tie });
+  reportSave(outcome, retry);
+  if (outcome !== 'done') return false;
+
+  const zeroed = draft.skipsBlanks ? 0 : blanksOf(draft).length;
+  const text = dotted(
+    savedText(replaced && !isEdit ? 'Updated' : 'Saved', test, testsOf(exam.id), today),
+    zeroed > 0 && `${countText(zeroed, 'blank row')} counted as 0`
+  );
+  const offer = replaced
+    ? undoOffer(store, replaced, test)
+    : zeroed > 0 && skipOffer(store, zeroed);
+  if (offer && isCurrent && !isEdit && !isUnsaved(store.getState()))
+    offerUntilChange(store, text, offer);
   else showToast(text);
   return true;
 }

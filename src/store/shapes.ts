@@ -23,10 +23,12 @@ const SetupShape = v.object({
     v.pipe(
       v.object({
         total: wholeNumberIn(SETUP_LIMITS.worksheetTotal),
+        multipleChoice: v.optional(CutoffShape),
         cutoffs: v.strictTuple([CutoffShape, CutoffShape, CutoffShape, CutoffShape])
       }),
       v.check(
-        ({ total, cutoffs: [s2, s3, s4, s5] }) => s2 < s3 && s3 < s4 && s4 < s5 && s5 <= total
+        ({ total, multipleChoice = 0, cutoffs: [s2, s3, s4, s5] }) =>
+          s2 < s3 && s3 < s4 && s4 < s5 && s5 <= total && multipleChoice < total
       )
     )
   )

@@ -1,42 +1,51 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDraft, useDraftStore } from '../../hooks/useDraft';
+import { useDraft } from '../../hooks/useDraft';
 import { useKeptInView } from '../../hooks/useKeptInView';
 import { useRoom } from '../../hooks/useRoom';
-import { chooseSetup } from '../../store/drafts';
-import { space } from '../../theme/tokens';
-import { SetupSheet } from '../setup/SetupSheet';
+import { onShow } from '../../lib/draft/draft';
+import { sectionKey } from '../../lib/setup/format';
+import { size, space } from '../../theme/tokens';
+import { SetupSheet, type SheetStart } from '../setup/SetupSheet';
 import { SetupTitle } from '../setup/SetupTitle';
-import { YearChoice } from '../setup/YearChoice';
+import { YearQuestion } from '../setup/YearQuestion';
 import { Footer } from '../shell/Footer';
+import { useToastPlace } from '../shell/toastPlace';
 import { Disclosure } from '../ui/Disclosure';
 import { TitleBar } from '../ui/TitleBar';
+import { BlanksStrip } from './BlanksStrip';
 import { DraftGoal } from './DraftGoal';
 import { LabelAndDate } from './LabelAndDate';
 import { LivePlan } from './LivePlan';
 import { LiveOutlookCard, LiveScoreCard } from './LiveScoreCard';
 import { RESET_WIDTH, ResetButton } from './ResetButton';
-import { Rows } from './Rows';
 import { SaveButtons } from './SaveButtons';
-import { useRowFields } from './useRowFields';
+import { SectionRow } from './SectionRow';
+import { LABEL_FIELD, useRowFields } from './useRowFields';
 import { Workings } from './Workings';
 
 type Props = { onClose: () => void; onSaved?: () => void };
 
 /** Decides what is pinned and what scrolls. Of the draft it follows only the format. */
 export function Calculator({ onClose, onSaved }: Props): ReactNode {
-  const format = useDraft((draft) => draft.format);
+  const { sections, table } = useDraft(onShow);
   const { top } = useSafeAreaInsets();
   const room = useRoom();
   const view = useKeptInView();
   const fields = useRowFields(view);
   const saveButton = useRef<View>(null);
   const [chosenPlanState, setChosenPlanState] = useState<boolean>();
-  const store = useDraftStore();
   // Held here, because the sheet's keyboard can move the title into the scroll.
-  const [hasSheet, setHasSheet] = useState(false);
-  const openSheet = (): void => setHasSheet(true);
+  const [sheet, setSheet] = useState<SheetStart>();
+  const openSheet = (): void => setSheet('top');
+  useEffect(
+    () =>
+      useToastPlace.subscribe(({ reach }, before) => {
+        if (reach && reach !== before.reach) view.uncover(fields.get(LABEL_FIELD), reach.height);
+      }),
+    [fields, view]
+  );
 
   const { isTight, isMinimal, isCramped, isNarrow } = room;
   const margins = isNarrow ? styles.thinMargins : styles.margins;
@@ -56,32 +65,40 @@ export function Calculator({ onClose, onSaved }: Props): ReactNode {
     <View role='main' style={[styles.screen, { paddingTop: top }]}>
       {!isCramped && titleBar}
       <View style={margins}>
-        <LiveScoreCard format={format} room={room} />
+        <LiveScoreCard table={table} room={room} />
       </View>
       <ScrollView {...view.scrollerProps} testID='rows' style={styles.screen}>
         <View {...view.contentProps}>
           {isCramped && titleBar}
           <View style={[styles.rows, margins]}>
             {isNarrow && <SetupTitle onPress={openSheet} />}
-            <YearChoice />
-            <Rows sections={format.sections} fields={fields} isNarrow={isNarrow}>
-              <LabelAndDate
+            {!sheet && <YearQuestion />}
+            {isTight && <BlanksStrip isLoose isStacked={isNarrow} />}
+            {sections.map((section) => (
+              <SectionRow
+                key={sectionKey(section)}
+                section={section}
                 fields={fields}
                 isNarrow={isNarrow}
-                onDone={() => saveButton.current?.focus()}
+                onSetUp={setSheet}
               />
-              {isTight && (
-                <View style={styles.unpinned}>
-                  {isCramped && save}
-                  {isMinimal && <LiveOutlookCard table={format.table} />}
-                  <DraftGoal />
-                  {plan}
-                </View>
-              )}
-              <Disclosure title='How this is worked out'>
-                <Workings />
-              </Disclosure>
-            </Rows>
+            ))}
+            <LabelAndDate
+              fields={fields}
+              isNarrow={isNarrow}
+              onDone={() => saveButton.current?.focus()}
+            />
+            {isTight && (
+              <View style={styles.unpinned}>
+                {isCramped && save}
+                {isMinimal && <LiveOutlookCard table={table} />}
+                <DraftGoal />
+                {plan}
+              </View>
+            )}
+            <Disclosure title='How this is worked out' onOpen={view.revealOnceOpen}>
+              <Workings />
+            </Disclosure>
           </View>
           {isCramped && reset}
         </View>
@@ -96,14 +113,7 @@ export function Calculator({ onClose, onSaved }: Props): ReactNode {
         </Footer>
       )}
       {!isCramped && reset}
-      {hasSheet && (
-        <SetupSheet
-          exam={store.getState().exam}
-          setup={store.getState().setup}
-          onClose={() => setHasSheet(false)}
-          onChoose={(chosen) => chooseSetup(store, chosen)}
-        />
-      )}
+      {sheet && <SetupSheet start={sheet} onClose={() => setSheet(undefined)} />}
     </View>
   );
 }
@@ -112,7 +122,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   margins: { paddingHorizontal: space.lg },
   thinMargins: { paddingHorizontal: space.sm },
-  rows: { paddingTop: space.sm },
+  // The foot leaves room to scroll the label clear of a toast.
+  rows: { paddingTop: space.xs, paddingBottom: size.touch },
   unpinned: { gap: space.md, marginTop: space.lg },
   actions: { flexDirection: 'row', gap: space.sm }
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { useToday } from '../../hooks/useToday';
 import { briefDayText } from '../../lib/dates';
-import { dayTaken } from '../../lib/draft/draft';
+import { dayTaken } from '../../lib/draft/saveRules';
 import { corner, size } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -12,7 +12,7 @@ import { MonthGrid } from './MonthGrid';
 export function DateButton(): ReactNode {
   const store = useDraftStore();
   const today = useToday();
-  const day = useDraft((draft) => dayTaken(draft, today));
+  const day = useDraft((draft) => dayTaken(draft, 'update', today));
   const [isPicking, setIsPicking] = useState(false);
   const close = (): void => setIsPicking(false);
   const title = day === today ? 'Today' : briefDayText(day, today);

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useDraft } from '../../hooks/useDraft';
-import { isUnsaved } from '../../lib/draft/draft';
+import { isUnsaved } from '../../lib/draft/saveRules';
 import { Confirm } from '../ui/Confirm';
 import { holdBack, holdPage } from '../ui/holdBack';
 import { Calculator } from './Calculator';

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
-import { isLabelTooLong } from '../../lib/draft/draft';
-import { MAX_LABEL_LENGTH } from '../../lib/labels';
+import { keptLabel, MAX_LABEL_LENGTH } from '../../lib/labels';
 import { space } from '../../theme/tokens';
 import { Announced } from '../ui/Announced';
-import { Field } from '../ui/Field';
+import { SelectingField } from '../ui/SelectingField';
 import { Text } from '../ui/Text';
 import { DateButton } from './DateButton';
 import { LABEL_FIELD, type RowFields } from './useRowFields';
@@ -19,11 +18,15 @@ export function LabelAndDate({ fields, isNarrow, onDone }: Props): ReactNode {
   const label = useDraft((draft) => draft.label);
   // A date is wider than "Today".
   const hasDate = useDraft(({ takenOn }) => takenOn !== null);
-  const note = useDraft((draft) => (isLabelTooLong(draft) ? CLIPPED_NOTE : ''));
+  const isSaved = useDraft(
+    ({ tie }) => tie.kind === 'saved' && tie.test.label === keptLabel(label)
+  );
+  const note = keptLabel(label) !== label.trim() ? CLIPPED_NOTE : '';
   return (
     <View>
       <View style={[styles.fields, !isNarrow && styles.sideBySide]}>
-        <Field
+        <SelectingField
+          selects={isSaved}
           ref={fields.refFor(LABEL_FIELD)}
           testID='label'
           aria-label='Label (optional)'
@@ -32,8 +35,6 @@ export function LabelAndDate({ fields, isNarrow, onDone }: Props): ReactNode {
           value={label}
           onFocus={() => fields.reveal(LABEL_FIELD)}
           onChangeText={(text) => store.setState({ label: text })}
-          // A browser's own blur waits on a timer, which can fire during a fast typist's next label.
-          blurOnSubmit={false}
           onSubmitEditing={() => {
             Keyboard.dismiss();
             onDone();

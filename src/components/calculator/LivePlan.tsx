@@ -1,39 +1,32 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { useDraft, useDraftStore } from '../../hooks/useDraft';
-import { touch } from '../../lib/draft/draft';
-import { nextStepText, wordiestPlan } from '../../lib/plan/planWording';
+import { useDraft } from '../../hooks/useDraft';
+import { useDraftPlan } from '../../hooks/useDraftPlan';
+import { onShow } from '../../lib/draft/draft';
+import { hasRoutes } from '../../lib/plan/plan';
 import { PlanAdvice } from '../plan/PlanAdvice';
 import { PlanFrame } from '../plan/PlanFrame';
-import { SteadyBox } from '../ui/SteadyBox';
-import { useDraftPlan } from './DraftPlan';
+import { usePlanHeight } from './usePlanHeight';
 
 type Props = { isOpen: boolean; onToggle: () => void };
 
-function LiveAdvice(props: Partial<Props> & { most?: number }): ReactNode {
-  return <PlanAdvice plan={useDraftPlan()} {...props} />;
+function LiveAdvice(props: Props): ReactNode {
+  return <PlanAdvice plan={useDraftPlan((plan) => plan)} {...props} />;
 }
 
 export function LivePlan({ isOpen, onToggle }: Props): ReactNode {
-  const store = useDraftStore();
-  const format = useDraft((draft) => draft.format);
-  const isWhole = format.leftOut.length === 0;
-  const most = isOpen ? undefined : 1;
-  const toggle = isWhole ? onToggle : undefined;
-  const sample = wordiestPlan(format);
-  const lines = (
-    <SteadyBox
-      key={`${most} ${nextStepText(sample)}`}
-      tallest={<PlanAdvice plan={sample} most={most} isSample />}
-    >
-      <LiveAdvice isOpen={isOpen} onToggle={toggle} most={most} />
-    </SteadyBox>
-  );
+  const minHeight = usePlanHeight(useDraft(onShow).sections, isOpen);
   return (
-    <PlanFrame hasRoutes={isWhole} onSwitch={() => store.setState(touch)}>
+    <PlanFrame hasRoutes={useDraftPlan(hasRoutes)}>
       {/* A finger can use the lines too. Keys and screen readers have the heading. */}
-      <Pressable testID='plan' accessible={false} tabIndex={-1} onPress={toggle}>
-        {lines}
+      <Pressable
+        testID='plan'
+        accessible={false}
+        tabIndex={-1}
+        onPress={onToggle}
+        style={{ minHeight }}
+      >
+        <LiveAdvice isOpen={isOpen} onToggle={onToggle} />
       </Pressable>
     </PlanFrame>
   );

@@ -6,34 +6,51 @@ import {
   type Text as PlainText,
   type TextStyle
 } from 'react-native';
-import type { CutoffTable, Format, Prediction } from '../../data/types';
+import type { CutoffTable, Prediction } from '../../data/types';
 import { useDraft, useLiveDraft } from '../../hooks/useDraft';
 import type { Room } from '../../hooks/useRoom';
-import type { Draft } from '../../lib/draft/draft';
-import { REST_ASSUMED } from '../../lib/setup/setupWording';
+import { resultsOf, type Draft } from '../../lib/draft/draft';
+import { lastResult } from '../../lib/memo';
 import { pointsOf, predict } from '../../lib/score/score';
-import { closeCallText, nextScoreText, percentText, scoreText } from '../../lib/wording';
+import {
+  closeCallText,
+  nextScoreText,
+  percentText,
+  REST_ASSUMED,
+  scoreText
+} from '../../lib/wording';
+import { useTextScale } from '../../theme/textScale';
 import { typeScale } from '../../theme/tokens';
-import { LeadCard } from '../score/LeadCard';
+import { FootedCard, LeadCard } from '../score/LeadCard';
 import { ScoreHeadline } from '../score/ScoreHeadline';
 import { ScoreNumerals } from '../score/ScoreNumerals';
-import { ScoreScale } from '../score/ScoreScale';
+import { markerShift, ScaleMarker, ScoreScale } from '../score/ScoreScale';
 import { Announced } from '../ui/Announced';
-import { SteadyBox } from '../ui/SteadyBox';
 import { Text } from '../ui/Text';
 import { useLive } from '../ui/useLive';
+import { BlanksStrip } from './BlanksStrip';
 
-const predictionOf = ({ format, raw }: Draft): Prediction => predict(format, raw);
-const composite = (draft: Draft): string => percentText(predictionOf(draft).composite);
-const closeCall = ({ format, raw }: Draft): string =>
-  closeCallText(format.table, pointsOf(format, raw));
-const nextScore = ({ format, raw }: Draft): string =>
-  nextScoreText(format.table, pointsOf(format, raw));
+type Reading = Prediction & { closeCall: string; nextScore: string };
+
+const readingOf = lastResult((draft: Draft): Reading => {
+  const { format, raw } = resultsOf(draft);
+  const points = pointsOf(format, raw);
+  return {
+    ...predict(format, raw),
+    closeCall: closeCallText(format.table, points),
+    nextScore: nextScoreText(format.table, points)
+  };
+});
+const composite = (draft: Draft): string => percentText(readingOf(draft).composite);
+const closeCall = (draft: Draft): string => readingOf(draft).closeCall;
+const nextScore = (draft: Draft): string => readingOf(draft).nextScore;
+const restAssumed = (draft: Draft): string =>
+  resultsOf(draft).format.skipped.length > 0 ? REST_ASSUMED : '';
 
 function useScores(): Omit<Prediction, 'composite'> {
   return {
-    scoreLow: useDraft((draft) => predictionOf(draft).scoreLow),
-    scoreHigh: useDraft((draft) => predictionOf(draft).scoreHigh)
+    scoreLow: useDraft((draft) => readingOf(draft).scoreLow),
+    scoreHigh: useDraft((draft) => readingOf(draft).scoreHigh)
   };
 }
 
@@ -62,57 +79,62 @@ function LiveNumerals({ isCompact }: { isCompact: boolean }): ReactNode {
   );
 }
 
-function LiveScale({ table }: { table: CutoffTable }): ReactNode {
-  const live = useLiveDraft((draft) => predictionOf(draft).composite);
-  return <ScoreScale table={table} {...useScores()} composite={live} />;
+function LiveMarker(): ReactNode {
+  const marker = useRef<View>(null);
+  const shift = useLiveDraft((draft) => markerShift(readingOf(draft).composite));
+  return <ScaleMarker ref={marker} shift={useLive(shift, () => marker.current, 'translateX')} />;
 }
 
-export function LiveScoreCard({ format, room }: { format: Format; room: Room }): ReactNode {
-  const { isCompact, isMinimal, isNarrow } = room;
+function LiveScale({ table }: { table: CutoffTable }): ReactNode {
+  return <ScoreScale table={table} {...useScores()} marker={<LiveMarker />} />;
+}
+
+export function LiveScoreCard({ table, room }: { table: CutoffTable; room: Room }): ReactNode {
+  const { isCompact, isTight, isMinimal, isNarrow } = room;
+  const assumption = useDraft(restAssumed);
   // A line keeps its space while it is empty.
   const line = { height: Math.ceil(typeScale.sm.lineHeight * room.textScale) };
-  return (
-    <LeadCard isCompact={isCompact}>
-      {format.leftOut.length > 0 && (
-        <Text variant='smallStrong' tone='onAccent'>
-          {REST_ASSUMED}
-        </Text>
-      )}
-      <ScoreHeadline score={<LiveNumerals isCompact={isCompact} />} isNarrow={isNarrow}>
+  const body = (
+    <>
+      <ScoreHeadline
+        score={<LiveNumerals isCompact={isCompact} />}
+        caption={assumption && !isNarrow ? assumption : undefined}
+        isNarrow={isNarrow}
+      >
         <LiveWords
           testID='composite'
           variant={isNarrow ? 'small' : isCompact ? 'strong' : 'figure'}
           words={composite}
           style={styles.right}
         />
-        {!isMinimal && (
-          <View style={line}>
-            <LiveWords words={closeCall} style={styles.right} />
-          </View>
-        )}
+        {!isMinimal && <LiveWords words={closeCall} style={[styles.right, line]} />}
       </ScoreHeadline>
       {!isMinimal && (
         <>
-          <LiveScale table={format.table} />
-          <View style={line}>
-            <LiveWords testID='next-score' words={nextScore} />
-          </View>
+          <LiveScale table={table} />
+          <LiveWords testID='next-score' words={nextScore} style={line} />
         </>
       )}
-    </LeadCard>
+    </>
+  );
+  return isTight ? (
+    <LeadCard isCompact>{body}</LeadCard>
+  ) : (
+    <FootedCard foot={<BlanksStrip />}>{body}</FootedCard>
   );
 }
 
 /** What a minimal score card has no room for. It scrolls with the rows. */
 export function LiveOutlookCard({ table }: { table: CutoffTable }): ReactNode {
-  const longest = `${nextScoreText(table, 2)}\n${closeCallText(table, table.cutoffs.s4)}`;
+  const minHeight = 4 * typeScale.sm.lineHeight * useTextScale();
   return (
     <LeadCard isCompact>
       <LiveScale table={table} />
-      <SteadyBox key={longest} tallest={<Text variant='small'>{longest}</Text>}>
+      <View style={{ minHeight }}>
+        <LiveWords words={restAssumed} />
         <LiveWords testID='next-score' words={nextScore} />
         <LiveWords words={closeCall} />
-      </SteadyBox>
+      </View>
     </LeadCard>
   );
 }

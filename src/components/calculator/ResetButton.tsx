@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAfterRedraw } from '../../hooks/useAfterRedraw';
 import { useDraftStore } from '../../hooks/useDraft';
-import { wasTyped } from '../../lib/draft/draft';
+import { onShow } from '../../lib/draft/draft';
 import { resetDraft } from '../../store/saving';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
@@ -24,9 +24,10 @@ export function ResetButton({ top, fields, onReset }: Props): ReactNode {
       look='plain'
       style={[styles.corner, { top }]}
       onPress={() => {
-        const [first] = store.getState().format.sections;
-        // Whoever typed the last paper will type the next.
-        if (first && wasTyped(store.getState())) afterRedraw(() => fields.enter(first));
+        const [first] = onShow(store.getState()).sections;
+        const wasTyped = Object.values(store.getState().entries).some((entry) => entry?.isTyped);
+        // Whoever typed the last test will type the next.
+        if (first && wasTyped) afterRedraw(() => fields.enter(first));
         resetDraft(store);
         onReset();
       }}

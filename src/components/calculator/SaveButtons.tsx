@@ -1,17 +1,21 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAfterRedraw } from '../../hooks/useAfterRedraw';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { useToday } from '../../hooks/useToday';
 import { briefDayText } from '../../lib/dates';
-import { dayTaken, firstSlip, hasResults, saveOffer, showSlip } from '../../lib/draft/draft';
+import { hasResults } from '../../lib/draft/draft';
+import { droppedText } from '../../lib/draft/draftWording';
+import { firstSlip, showSlip } from '../../lib/draft/entering';
+import { dayTaken, offersBothWays, saveOffer, type SaveWay } from '../../lib/draft/saveRules';
 import { saveDraft } from '../../store/saving';
 import { useTextScale } from '../../theme/textScale';
 import { size, space, typeScale } from '../../theme/tokens';
 import { Button, NOTE_HEIGHT } from '../ui/Button';
-import type { RowFields } from './useRowFields';
+import { Confirm } from '../ui/Confirm';
+import { LABEL_FIELD, type RowFields } from './useRowFields';
 
-const TITLES = { save: 'Save', saved: 'Saved', either: 'Save new' };
+const TITLES = { save: 'Save', saved: 'Saved', new: 'Save new', update: 'Update' };
 const HINTS = { slip: 'Check a number', allZeros: 'Enter a result first' };
 
 type Props = { ref: Ref<View>; fields: RowFields; onSaved?: () => void };
@@ -25,47 +29,72 @@ export function SaveButtons({ ref, fields, onSaved }: Props): ReactNode {
     firstSlip(draft) ? 'slip' : hasResults(draft) ? undefined : 'allZeros'
   );
   const offer = useDraft(saveOffer);
-  const day = useDraft((draft) => dayTaken(draft, today));
+  const hasBothWays = useDraft(offersBothWays);
+  const days = {
+    new: useDraft((draft) => dayTaken(draft, 'new', today)),
+    update: useDraft((draft) => dayTaken(draft, 'update', today))
+  };
+  const [loss, setLoss] = useState('');
+  const isEdit = store.getState().tie.kind === 'editing';
 
-  const save = async (way: 'new' | 'update'): Promise<void> => {
-    const slip = firstSlip(store.getState());
+  const write = async (way: SaveWay): Promise<void> => {
+    setLoss('');
+    // So that the next tap on the label selects it.
+    fields.get(LABEL_FIELD)?.blur();
+    if (await saveDraft(store, way)) onSaved?.();
+  };
+  const save = (way: SaveWay): void => {
+    const now = Date.now();
+    const slip = firstSlip(store.getState(), now);
+    const dropped = isEdit && droppedText(store.getState());
     if (slip) {
-      store.setState((draft) => showSlip(draft, slip));
+      store.setState((draft) => showSlip(draft, slip, now));
       afterRedraw(() => fields.enter(slip));
-    } else if (await saveDraft(store, way)) onSaved?.();
+    } else if (dropped) setLoss(dropped);
+    else void write(way);
   };
 
-  const disabled = blocker === 'allZeros';
-  const isChoice = offer === 'either' && !disabled;
-  const notes = [day !== today && briefDayText(day, today), blocker && HINTS[blocker]].filter(
-    Boolean
-  );
+  const [mainWay, otherWay]: [SaveWay, SaveWay] =
+    isEdit || offer === 'update' ? ['update', 'new'] : ['new', 'update'];
+  const dayNote = (way: SaveWay): string =>
+    days[way] !== today ? briefDayText(days[way], today) : days.new !== days.update ? 'Today' : '';
+  const notes = [dayNote(offer === 'saved' ? 'update' : mainWay), blocker && HINTS[blocker]];
   // As tall without its notes as with both, so that nothing moves when one comes or goes.
   const minHeight =
     space.xs + Math.max(size.touch, (typeScale.md.lineHeight + 2 * NOTE_HEIGHT) * scale);
   return (
     <View style={styles.buttons}>
-      {isChoice && (
+      {hasBothWays && (
         <Button
-          testID='update'
-          title='Update'
+          testID={otherWay === 'update' ? 'update' : 'save'}
+          title={TITLES[otherWay]}
           look='soft'
           isSmall
-          onPress={() => void save('update')}
+          note={dayNote(otherWay)}
+          onPress={() => save(otherWay)}
           style={[styles.button, { minHeight }]}
         />
       )}
       <Button
         ref={ref}
-        testID='save'
-        title={TITLES[disabled ? 'save' : offer]}
+        testID={offer === 'update' ? 'update' : 'save'}
+        title={TITLES[offer]}
         look={offer === 'saved' ? 'soft' : 'primary'}
-        isSmall={isChoice}
-        disabled={disabled}
-        note={notes.join('\n')}
-        onPress={() => void save(store.getState().isEdit ? 'update' : 'new')}
+        isSmall={hasBothWays}
+        disabled={blocker === 'allZeros'}
+        note={notes.filter(Boolean).join('\n')}
+        onPress={() => save(mainWay)}
         style={[styles.button, { minHeight }]}
       />
+      {loss ? (
+        <Confirm
+          question='Discard saved results?'
+          consequence={loss}
+          verb='Discard'
+          onConfirm={() => void write('update')}
+          onCancel={() => setLoss('')}
+        />
+      ) : null}
     </View>
   );
 }

@@ -1,56 +1,44 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Section } from '../../data/types';
-import { useDraft } from '../../hooks/useDraft';
-import { space, typeScale } from '../../theme/tokens';
-import { Announced } from '../ui/Announced';
+import { useDraftPlan } from '../../hooks/useDraftPlan';
+import { targetOn } from '../../lib/plan/planLines';
+import { useTextScale } from '../../theme/textScale';
+import { space } from '../../theme/tokens';
+import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
-import { GainBadge } from './GainBadge';
 
-type Props = { section: Section; isNarrow: boolean };
+/** At normal text size. */
+const BADGE_WIDTH = { word: 30, digit: 8 };
 
-/** The name, with what the plan asks of the section beside it and any typing slip under it. */
-export function SectionName({ section, isNarrow }: Props): ReactNode {
-  const slip = useDraft(({ typed }) => typed[section.id]?.slip);
-  const notes = {
-    notWhole: 'Enter a whole number',
-    overMaximum: `Counts as the maximum, ${section.maxRaw}`,
-    accepted: `Set to the maximum, ${section.maxRaw}`
-  };
-  const note = slip ? notes[slip] : '';
-  // A drag clears the note. Its room stays, or the slider would move under the finger.
-  const [minHeight, setMinHeight] = useState<number>();
+type Props = { section: Section; isSkipped: boolean; isNarrow: boolean };
+
+/** The name, and a badge with the plan's target. Its room is kept, so that it never wraps the name. */
+export function SectionName({ section, isSkipped, isNarrow }: Props): ReactNode {
+  const target = useDraftPlan((plan) => targetOn(plan?.lines ?? [], section));
+  const width =
+    (BADGE_WIDTH.word + BADGE_WIDTH.digit * `${section.maxRaw}`.length) * useTextScale();
   return (
-    <View
-      style={[styles.words, { minHeight }]}
-      onLayout={({ nativeEvent }) => slip && setMinHeight(nativeEvent.layout.height)}
-    >
-      <View style={[styles.line, isNarrow && styles.wrapping]}>
-        <Text variant='strong' style={styles.name}>
-          {section.name}
-        </Text>
-        <GainBadge section={section} />
-      </View>
-      <Announced words={note}>
-        {slip && (
-          <Text
-            variant='small'
-            tone={slip === 'notWhole' ? 'danger' : 'accentInk'}
-            style={styles.slip}
-          >
-            {note}
-          </Text>
+    <>
+      <Text
+        variant='strong'
+        tone={isSkipped ? 'inkMuted' : 'ink'}
+        style={isNarrow ? styles.ownLine : styles.name}
+      >
+        {section.name}
+      </Text>
+      {/* The plan says the same in words. */}
+      <View aria-hidden style={[styles.slot, { minWidth: width }]}>
+        {target !== undefined && (
+          <Pill small testID={`target-${section.id}`}>{`to ${target}`}</Pill>
         )}
-      </Announced>
-    </View>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
-  wrapping: { flexWrap: 'wrap' },
-  name: { flexShrink: 1 },
-  // Hangs into the steppers' margin, so that under a one-line name it adds no height.
-  slip: { lineHeight: typeScale.md.fontSize, marginBottom: -space.xs }
+  name: { flexShrink: 1, marginRight: space.sm },
+  ownLine: { width: '100%' },
+  slot: { flexGrow: 1, alignItems: 'flex-start' }
 });

@@ -1,8 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import type { Section } from '../../data/types';
 import { useDraft, useDraftStore, useLiveDraft } from '../../hooks/useDraft';
-import { fieldTextOf, finishTyping, typeValue } from '../../lib/draft/draft';
+import { fieldTextOf, finishTyping, slipOf, typeValue } from '../../lib/draft/entering';
 import { typeface } from '../../theme/fonts';
 import { useTextScale } from '../../theme/textScale';
 import { themedStyles } from '../../theme/theming';
@@ -11,21 +11,15 @@ import { NumberField } from '../ui/NumberField';
 import { useLive } from '../ui/useLive';
 import type { RowFields } from './useRowFields';
 
-type Props = { section: Section; fields: RowFields };
+type Props = { section: Section; fields: RowFields; isSkipped: boolean };
 
-export function ValueField({ section, fields }: Props): ReactNode {
+export function ValueField({ section, fields, isSkipped }: Props): ReactNode {
   const styles = useStyles();
   const store = useDraftStore();
   const scale = useTextScale();
   const live = useLiveDraft((draft) => fieldTextOf(draft, section));
   const text = useLive(live, () => fields.get(section.id), 'fieldText');
-  // Each keystroke must redraw, or React would put back the text that it last drew.
-  const slip = useDraft(({ typed }) => typed[section.id])?.slip;
-  const isInvalid = slip === 'notWhole';
-  // A slip's note can push the field out of view.
-  useEffect(() => {
-    if (slip && fields.get(section.id)?.isFocused()) fields.reveal(section.id);
-  }, [slip, fields, section]);
+  const isInvalid = useDraft((draft) => slipOf(draft, section) === 'notWhole');
   const frame = {
     width: size.touch * Math.max(1, scale),
     height: Math.max(size.smallTouch, typeScale.md.lineHeight * scale + space.xs)
@@ -37,7 +31,9 @@ export function ValueField({ section, fields }: Props): ReactNode {
         testID={`value-${section.id}`}
         aria-label={`${section.name}, ${section.unitLabel} out of ${section.maxRaw}`}
         aria-invalid={isInvalid}
-        value={text}
+        // In a browser `useLive` writes the text, and React must not put its own back.
+        value={Platform.OS === 'web' ? undefined : text}
+        placeholder={isSkipped ? '–' : '0'}
         onFocus={() => fields.reveal(section.id)}
         onChangeText={(typed) => store.setState((draft) => typeValue(draft, section, typed))}
         onBlur={() => store.setState((draft) => finishTyping(draft, section))}

@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import type { Section } from '../../data/types';
 import { useDraftStore } from '../../hooks/useDraft';
 import type { KeptInView } from '../../hooks/useKeptInView';
-import { fieldTextOf } from '../../lib/draft/draft';
+import { onShow } from '../../lib/draft/draft';
+import { fieldTextOf } from '../../lib/draft/entering';
 import { useFields, type Fields } from '../ui/useFields';
 
 export const LABEL_FIELD = 'label';
@@ -26,10 +27,10 @@ export function useRowFields(view: KeptInView): RowFields {
       reveal(section.id);
     };
     const enterAfter = (section: Section): void => {
-      const { format, label } = store.getState();
-      const next = format.sections[format.sections.indexOf(section) + 1];
+      const { sections } = onShow(store.getState());
+      const next = sections[sections.indexOf(section) + 1];
       if (next) enter(next);
-      else fields.enter(LABEL_FIELD, label);
+      else fields.enter(LABEL_FIELD, store.getState().label);
     };
     return { refFor: fields.refFor, get: fields.get, reveal, enter, enterAfter };
   }, [fields, store, view]);

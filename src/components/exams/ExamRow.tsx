@@ -1,20 +1,37 @@
 import { memo, type ReactNode } from 'react';
-import type { Exam } from '../../data/types';
+import type { Exam, FormatYear } from '../../data/types';
 import { formatOf } from '../../lib/setup/format';
 import { structureText } from '../../lib/wording';
-import { ListRow } from '../ui/ListRow';
-import { FIELD_ICONS } from './fieldIcons';
+import { themedStyles } from '../../theme/theming';
+import { corner, space } from '../../theme/tokens';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
 
-type Props = { exam: Exam; isRecent?: boolean; onPick: (exam: Exam) => void };
+type Props = { exam: Exam; year: FormatYear; isRecent?: boolean; onPick: (exam: Exam) => void };
 
-export const ExamRow = memo(function ExamRow({ exam, isRecent, onPick }: Props): ReactNode {
+/** Barer than a ListRow, since there are 23 of them. */
+export const ExamRow = memo(function ExamRow({ exam, year, isRecent, onPick }: Props): ReactNode {
   return (
-    <ListRow
+    <Tappable
       testID={`${isRecent ? 'recent' : 'exam'}-${exam.id}`}
-      icon={FIELD_ICONS[exam.group]}
-      title={exam.name}
-      detail={structureText(formatOf(exam))}
+      style={useStyles().row}
       onPress={() => onPick(exam)}
-    />
+    >
+      <Text variant='strong'>{exam.name}</Text>
+      <Text variant='small' tone='inkMuted'>
+        {structureText(formatOf(exam, { year }))}
+      </Text>
+    </Tappable>
   );
 });
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    gap: space.xs / 2,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    borderRadius: corner.md
+  }
+}));

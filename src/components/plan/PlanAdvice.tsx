@@ -3,13 +3,13 @@ import { planTitle } from '../../lib/plan/planWording';
 import { PlanHeading } from './PlanFrame';
 import { PlanLines } from './PlanLines';
 
-type Props = ComponentProps<typeof PlanLines> & { isOpen?: boolean; onToggle?: () => void };
+type Props = ComponentProps<typeof PlanLines> & { onToggle?: () => void };
 
 /** A plan's heading and its lines. */
-export function PlanAdvice({ isOpen, onToggle, ...lines }: Props): ReactNode {
+export function PlanAdvice({ onToggle, ...lines }: Props): ReactNode {
   return (
     <>
-      <PlanHeading title={planTitle(lines.plan)} isOpen={isOpen} onToggle={onToggle} />
+      <PlanHeading title={planTitle(lines.plan)} isOpen={lines.isOpen} onToggle={onToggle} />
       <PlanLines {...lines} />
     </>
   );

@@ -31,15 +31,10 @@ export const PlanHeading = memo(function PlanHeading({
   );
 });
 
-type Props = {
-  /** Part of an exam has one plan, whichever the route. */
-  hasRoutes: boolean;
-  onSwitch?: () => void;
-  children: ReactNode;
-};
+type Props = { hasRoutes: boolean; children: ReactNode };
 
 /** Puts the switch of routes beside the heading of the plan within, or under it where that is tight. */
-export function PlanFrame({ hasRoutes, onSwitch, children }: Props): ReactNode {
+export function PlanFrame({ hasRoutes, children }: Props): ReactNode {
   const { isNarrow, hasLargeText } = useRoom();
   const planRoute = usePlanRoute() === 'fewest' ? 'balanced' : 'fewest';
   return (
@@ -54,10 +49,7 @@ export function PlanFrame({ hasRoutes, onSwitch, children }: Props): ReactNode {
           title={ROUTE_NAMES[planRoute]}
           accessibilityHint='Shows another way to reach the goal'
           style={[styles.route, isNarrow || hasLargeText ? styles.below : styles.beside]}
-          onPress={() => {
-            onSwitch?.();
-            void changeSettings({ planRoute }).then(reportWrite);
-          }}
+          onPress={() => void changeSettings({ planRoute }).then(reportWrite)}
         />
       )}
     </View>

@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Plan } from '../../lib/plan/plan';
-import { MAX_PLAN_LINES } from '../../lib/plan/planLines';
 import { nextStepText, planLineText, planTargetText } from '../../lib/plan/planWording';
 import { space } from '../../theme/tokens';
 import { Text } from '../ui/Text';
+
+export const PLAN_LINE_GAP = space.xs / 2;
 
 type RowProps = { isFirst: boolean; advice: string; target: string; testID?: string };
 
@@ -23,30 +24,27 @@ const PlanRow = memo(function PlanRow({ isFirst, advice, target, testID }: RowPr
   );
 });
 
-type Props = {
-  plan: Plan | undefined;
-  most?: number;
-  /** Lines that only reserve room give up their test IDs. */
-  isSample?: boolean;
-};
+type Props = { plan: Plan | undefined; isOpen?: boolean };
 
-export function PlanLines({ plan, most = MAX_PLAN_LINES, isSample }: Props): ReactNode {
-  if (plan?.status !== 'needsWork')
-    return <PlanRow isFirst advice={nextStepText(plan)} target='' />;
-  return plan.lines
-    .slice(0, most)
-    .map((line, place) => (
-      <PlanRow
-        key={place}
-        testID={isSample ? undefined : 'plan-line'}
-        isFirst={place === 0}
-        advice={planLineText(line, plan.goal)}
-        target={planTargetText(line)}
-      />
-    ));
+export function PlanLines({ plan, isOpen = true }: Props): ReactNode {
+  if (!isOpen || plan?.status !== 'needsWork')
+    return (
+      <Text testID={plan?.lines[0] && 'plan-line'} variant={isOpen ? 'strong' : 'smallStrong'}>
+        {nextStepText(plan)}
+      </Text>
+    );
+  return plan.lines.map((line, place) => (
+    <PlanRow
+      key={place}
+      testID='plan-line'
+      isFirst={place === 0}
+      advice={planLineText(line, plan.goal)}
+      target={planTargetText(line)}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs, marginTop: space.xs / 2 },
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs, marginTop: PLAN_LINE_GAP },
   advice: { flex: 1 }
 });

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Format, PracticeTest } from '../../data/types';
 import { useTestPlan } from '../../hooks/useTestPlan';
-import { gainOn } from '../../lib/plan/planLines';
+import { hasRoutes } from '../../lib/plan/plan';
+import { targetOn } from '../../lib/plan/planLines';
 import { rawOf } from '../../lib/score/score';
 import { space } from '../../theme/tokens';
 import { FactList } from '../ui/FactList';
@@ -17,11 +18,11 @@ export function SavedPlan({ test, format }: Props): ReactNode {
   const plan = useTestPlan(test);
   const done = format.sections.map((section) => {
     const value = rawOf(test.raw, section.id);
-    const gain = gainOn(plan?.lines ?? [], section);
+    const target = targetOn(plan?.lines ?? [], section);
     return {
       name: section.name,
       value: `${value} / ${section.maxRaw}`,
-      badge: gain > 0 ? `Aim for ${value + gain}` : undefined,
+      badge: target ? `to ${target}` : undefined,
       testID: `result-${section.id}`
     };
   });
@@ -29,13 +30,13 @@ export function SavedPlan({ test, format }: Props): ReactNode {
     <View style={styles.plan}>
       {/* Above the lines, whose height varies, so that no chip moves under a finger. */}
       <GoalChips examId={test.examId} />
-      <PlanFrame hasRoutes={format.leftOut.length === 0}>
+      <PlanFrame hasRoutes={hasRoutes(plan)}>
         <View testID='plan'>
           <PlanAdvice plan={plan} />
         </View>
       </PlanFrame>
       <FactList
-        facts={[...done, ...format.leftOut.map(({ name }) => ({ name, value: 'Not done' }))]}
+        facts={[...done, ...format.skipped.map(({ name }) => ({ name, value: 'Skipped' }))]}
       />
     </View>
   );

@@ -4,7 +4,12 @@ import { themedStyles } from '../../theme/theming';
 import { corner, space } from '../../theme/tokens';
 import { Tappable } from '../ui/Tappable';
 
-type Props = { isCompact?: boolean; testID?: string; onPress?: () => void; children: ReactNode };
+type Props = {
+  isCompact?: boolean;
+  testID?: string;
+  onPress?: () => void;
+  children: ReactNode;
+};
 
 export function LeadCard({ isCompact, testID, onPress, children }: Props): ReactNode {
   const styles = useStyles();
@@ -16,6 +21,23 @@ export function LeadCard({ isCompact, testID, onPress, children }: Props): React
   );
 }
 
+/** A lead card whose foot runs from edge to edge. */
+export function FootedCard({
+  foot,
+  children
+}: {
+  foot: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.footed}>
+      <View style={styles.aboveFoot}>{children}</View>
+      {foot}
+    </View>
+  );
+}
+
 const useStyles = themedStyles((palette) => ({
   card: {
     paddingHorizontal: space.lg,
@@ -24,5 +46,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.accent
   },
   compact: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: corner.md },
+  footed: { overflow: 'hidden', borderRadius: corner.lg, backgroundColor: palette.accent },
+  aboveFoot: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
   pressed: { backgroundColor: palette.accentDeep }
 }));

@@ -5,16 +5,15 @@ import type { PracticeTest } from '../../data/types';
 import { useRoom } from '../../hooks/useRoom';
 import { dayText } from '../../lib/dates';
 import { formatOf } from '../../lib/setup/format';
-import { REST_ASSUMED } from '../../lib/setup/setupWording';
-import { formatOfTest, isPart } from '../../lib/history/records';
+import { formatOfTest, hasSkipped } from '../../lib/history/records';
 import { savedSetupText } from '../../lib/history/historyWording';
-import { percentText } from '../../lib/wording';
+import { percentText, REST_ASSUMED } from '../../lib/wording';
 import { space } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 import { LeadCard } from './LeadCard';
 import { ScoreHeadline } from './ScoreHeadline';
 import { ScoreNumerals } from './ScoreNumerals';
-import { ScoreScale } from './ScoreScale';
+import { markerShift, ScaleMarker, ScoreScale } from './ScoreScale';
 
 type Props = { test: PracticeTest; caption: string; testID: string; onPress?: () => void };
 
@@ -23,7 +22,7 @@ export function SavedScoreCard({ test, caption, testID, onPress }: Props): React
   const { isNarrow } = useRoom();
   const scores = { scoreLow: test.scoreLow, scoreHigh: test.scoreHigh };
   const { table } = formatOfTest(test) ?? formatOf(examWithId(test.examId));
-  const notes = [savedSetupText(test), isPart(test) && REST_ASSUMED].filter(Boolean).join('\n');
+  const notes = [savedSetupText(test), hasSkipped(test) && REST_ASSUMED].filter(Boolean).join('\n');
   const aside = !isNarrow && styles.right;
   return (
     <LeadCard isCompact={isNarrow} testID={testID} onPress={onPress}>
@@ -50,7 +49,7 @@ export function SavedScoreCard({ test, caption, testID, onPress }: Props): React
       <ScoreScale
         table={table}
         {...scores}
-        composite={{ get: () => test.composite, subscribe: () => () => {} }}
+        marker={<ScaleMarker shift={markerShift(test.composite)} />}
       />
     </LeadCard>
   );

@@ -3,25 +3,26 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 
-type Props = { score: ReactNode; isNarrow: boolean; isStacked?: boolean; children: ReactNode };
+type Props = {
+  score: ReactNode;
+  caption?: string;
+  isNarrow: boolean;
+  isStacked?: boolean;
+  children: ReactNode;
+};
 
 /** The score on the left; the composite, and a line under it, on the right. Each has its caption. */
-export function ScoreHeadline({ score, isNarrow, isStacked, children }: Props): ReactNode {
+export function ScoreHeadline({ score, caption, isNarrow, isStacked, children }: Props): ReactNode {
   return (
     <View style={!isStacked && styles.headline}>
       <View>
         <Text variant='caption' tone='onAccent'>
-          {isNarrow ? 'Predicted' : 'Predicted score'}
+          {caption ?? (isNarrow ? 'Predicted' : 'Predicted score')}
         </Text>
         {score}
       </View>
       <View style={!isStacked && styles.aside}>
-        <Text
-          variant='caption'
-          tone='onAccent'
-
-          style={!isStacked && styles.caption}
-        >
+        <Text variant='caption' tone='onAccent' style={!isStacked && styles.caption}>
           Composite
         </Text>
         {children}

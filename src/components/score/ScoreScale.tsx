@@ -1,89 +1,89 @@
-import { Fragment, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
+import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
 import type { CutoffTable, Score } from '../../data/types';
 import { scoreBands } from '../../lib/score/score';
-import { typeface } from '../../theme/fonts';
 import { useTextScale } from '../../theme/textScale';
-import { PALETTES } from '../../theme/palettes';
-import { space, typeScale } from '../../theme/tokens';
-import { useLive, type Live } from '../ui/useLive';
+import { themedStyles } from '../../theme/theming';
+import { space } from '../../theme/tokens';
+import { Text } from '../ui/Text';
 
 const BAND_HEIGHT = 22;
-const BAND_CORNER = 6;
 /** In percent of the scale: between two bands, and the least that holds a numeral. */
 const BAND_GAP = 0.6;
-const NUMBERED_WIDTH = 3;
-const MARKER = { width: 12, height: 8 };
+const NUMBERED_WIDTH = 3.5;
 /** In percent of the scale. A transform moves it with no layout, in multiples of this width. */
 const CARRIAGE_WIDTH = 4;
 
-// The lead card is the same in both themes.
-const { onAccent, accentDeep } = PALETTES.light;
-
-type Props = { table: CutoffTable; scoreLow: Score; scoreHigh: Score; composite: Live<number> };
+type Props = { table: CutoffTable; scoreLow: Score; scoreHigh: Score; marker: ReactNode };
 
 /** Bands as wide as their share of the composite. The words around it say all that it shows. */
-export function ScoreScale({ table, scoreLow, scoreHigh, composite }: Props): ReactNode {
+export function ScoreScale({ table, scoreLow, scoreHigh, marker }: Props): ReactNode {
+  const styles = useStyles();
   const scale = useTextScale();
-  const [height, fontSize] = [BAND_HEIGHT * scale, typeScale.sm.fontSize * scale];
+  const height = Math.ceil(BAND_HEIGHT * scale);
   return (
-    <View aria-hidden style={styles.scale}>
-      <Svg width='100%' height={height}>
-        {scoreBands(table).map(({ score, from, to }) => {
-          const isPredicted = score >= scoreLow && score <= scoreHigh;
-          return (
-            <Fragment key={score}>
-              <Rect
-                x={`${from + BAND_GAP / 2}%`}
-                width={`${Math.max(0, to - from - BAND_GAP)}%`}
-                height={height}
-                rx={BAND_CORNER}
-                fill={isPredicted ? onAccent : accentDeep}
-              />
-              {to - from >= NUMBERED_WIDTH && (
-                <SvgText
-                  x={`${(from + to) / 2}%`}
-                  y={height / 2 + fontSize / 3}
-                  textAnchor='middle'
-                  fontSize={fontSize}
-                  fill={isPredicted ? accentDeep : onAccent}
-                  {...typeface.semibold}
-                >
-                  {`${score}`}
-                </SvgText>
-              )}
-            </Fragment>
-          );
-        })}
-      </Svg>
-      <Marker composite={composite} />
+    <View aria-hidden style={[styles.scale, { paddingTop: height + 1 }]}>
+      {scoreBands(table).map(({ score, from, to }) => (
+        <Text
+          key={score}
+          variant='smallStrong'
+          tone='onAccent'
+          style={[
+            styles.band,
+            score >= scoreLow && score <= scoreHigh && styles.predicted,
+            {
+              left: `${from + BAND_GAP / 2}%`,
+              width: `${Math.max(0, to - from - BAND_GAP)}%`,
+              height
+            }
+          ]}
+        >
+          {to - from >= NUMBERED_WIDTH * scale ? `${score}` : ''}
+        </Text>
+      ))}
+      {marker}
     </View>
   );
 }
 
-const POINTER = (
-  <Svg {...MARKER}>
-    <Path d={`M${MARKER.width / 2} 0L${MARKER.width} ${MARKER.height}H0Z`} fill={onAccent} />
-  </Svg>
-);
+type Shift = `${number}%`;
 
-function Marker({ composite: { get, subscribe } }: Pick<Props, 'composite'>): ReactNode {
-  const carriage = useRef<View>(null);
-  const shift = { get: () => `${(100 * get()) / CARRIAGE_WIDTH - 50}%` as const, subscribe };
-  const translateX = useLive(shift, () => carriage.current, 'translateX');
+export function markerShift(composite: number): Shift {
+  return `${(100 * composite) / CARRIAGE_WIDTH - 50}%`;
+}
+
+export function ScaleMarker({ ref, shift }: { ref?: Ref<View>; shift: Shift }): ReactNode {
+  const styles = useStyles();
   return (
     <View
-      ref={carriage}
+      ref={ref}
       testID='scale-marker'
-      style={[styles.carriage, { transform: [{ translateX }] }]}
+      style={[styles.carriage, { transform: [{ translateX: shift }] }]}
     >
-      {POINTER}
+      <View style={styles.pointer} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  scale: { marginTop: space.xs / 2, gap: space.xs / 4 },
-  carriage: { width: `${CARRIAGE_WIDTH}%`, alignItems: 'center' }
-});
+const useStyles = themedStyles((palette) => ({
+  scale: { marginTop: space.xs / 2 },
+  band: {
+    position: 'absolute',
+    top: 0,
+    overflow: 'hidden',
+    lineHeight: BAND_HEIGHT,
+    textAlign: 'center',
+    borderRadius: 6,
+    backgroundColor: palette.accentDeep
+  },
+  predicted: { color: palette.accentDeep, backgroundColor: palette.onAccent },
+  carriage: { width: `${CARRIAGE_WIDTH}%`, alignItems: 'center' },
+  pointer: {
+    borderLeftWidth: 6,
+    borderRightWidth: 6,
+    borderBottomWidth: 8,
+    borderLeftColor: 'transparent',
+    borderRightColor: 'transparent',
+    borderBottomColor: palette.onAccent
+  }
+}));

@@ -1,19 +1,20 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Exam, Setup } from '../../data/types';
+import { useDraftStore } from '../../hooks/useDraft';
 import { useKeptInView } from '../../hooks/useKeptInView';
-import { canTotal } from '../../lib/setup/format';
+import { dayText } from '../../lib/dates';
+import { canTotal, yearsOf } from '../../lib/setup/format';
 import {
   askedNumbers,
   formFor,
-  partsOf,
   readForm,
-  withOneTotal,
+  textOf,
+  usualMultipleChoice,
   WORKSHEET_NUMBERS,
   type NumberName
 } from '../../lib/setup/setupForm';
-import { setupText } from '../../lib/setup/setupWording';
-import { lastSetupOf } from '../../store/drafts';
+import { settingsText } from '../../lib/setup/setupWording';
+import { lastTestWithSettings, rememberYear } from '../../store/drafts';
 import { themedStyles } from '../../theme/theming';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
@@ -26,55 +27,67 @@ import { Text } from '../ui/Text';
 import { TickRow } from '../ui/TickRow';
 import { useFields } from '../ui/useFields';
 import { NumberRow } from './NumberRow';
-import { PartsDone } from './PartsDone';
+import { YearChoice } from './YearChoice';
 
 const NUMBERS: Record<NumberName, { title: string; testID: string }> = {
   questions: { title: 'Multiple-choice questions', testID: 'question-count' },
   freeResponsePoints: { title: 'Free-response points', testID: 'total-points' },
   worksheetTotal: { title: 'Top composite', testID: 'worksheet-total' },
+  worksheetMultipleChoice: { title: 'Of that, multiple choice', testID: 'worksheet-mc' },
   cutoff2: { title: 'Lowest for a 2', testID: 'worksheet-2' },
   cutoff3: { title: 'Lowest for a 3', testID: 'worksheet-3' },
   cutoff4: { title: 'Lowest for a 4', testID: 'worksheet-4' },
   cutoff5: { title: 'Lowest for a 5', testID: 'worksheet-5' }
 };
 
-type Props = { exam: Exam; setup: Setup; onChoose: (setup: Setup) => void; onClose: () => void };
+/** The sheet opens at its top, or ready to type one of its numbers. */
+export type SheetStart = 'top' | NumberName;
+
+type Props = { start: SheetStart; onClose: () => void };
 
 /** Nothing changes until Done, and then only if every entry is good. */
-export function SetupSheet({ exam, setup, onChoose, onClose }: Props): ReactNode {
+export function SetupSheet({ start, onClose }: Props): ReactNode {
   const styles = useStyles();
   const view = useKeptInView();
   const fields = useFields();
-  const [form, setForm] = useState(() => formFor(exam, setup));
-  const [last] = useState(() => lastSetupOf(exam));
+  const worksheetBox = useRef<View>(null);
+  const store = useDraftStore();
+  const draft = store.getState();
+  const { exam } = draft;
+  const [form, setForm] = useState(draft.form);
+  const [last] = useState(() => lastTestWithSettings(exam));
   // A number is not blamed while it is half typed, nor a blank before Done.
   const [typing, setTyping] = useState<NumberName>();
   const [hasTried, setHasTried] = useState(false);
 
-  const asked = askedNumbers(form);
-  const { setup: chosen, errors } = readForm(exam, form);
+  const asked = askedNumbers(exam, form);
+  const { errors } = readForm(exam, form);
+  const enter = (name: NumberName): void => {
+    fields.enter(name, textOf(exam, form, name));
+    view.reveal(fields.get(name));
+  };
   const finish = (): void => {
-    if (chosen) {
-      onChoose(chosen);
-      return onClose();
-    }
-    setHasTried(true);
     const firstBad = asked.find((name) => errors[name]);
-    if (errors.parts || !firstBad) return view.scrollToTop();
-    fields.enter(firstBad, form.texts[firstBad]);
-    view.reveal(fields.get(firstBad));
+    setHasTried(true);
+    if (firstBad) return enter(firstBad);
+    if (form.year !== draft.form.year) rememberYear(draft, form.year);
+    store.setState({ form });
+    onClose();
   };
 
   const numberRow = (name: NumberName): ReactNode => {
     const next = asked[asked.indexOf(name) + 1];
-    const isBlamed = hasTried || (typing !== name && form.texts[name] !== '');
+    const isBlamed = hasTried || (typing !== name && Boolean(form.texts[name]));
     return (
       asked.includes(name) && (
         <NumberRow
           key={name}
           {...NUMBERS[name]}
           ref={fields.refFor(name)}
-          value={form.texts[name]}
+          value={textOf(exam, form, name)}
+          placeholder={
+            name === 'worksheetMultipleChoice' ? usualMultipleChoice(exam, form) : undefined
+          }
           error={isBlamed ? errors[name] : undefined}
           enterKeyHint={next ? 'next' : 'done'}
           onFocus={() => view.reveal(fields.get(name))}
@@ -83,58 +96,66 @@ export function SetupSheet({ exam, setup, onChoose, onClose }: Props): ReactNode
             setTyping(name);
             setForm({ ...form, texts: { ...form.texts, [name]: text } });
           }}
-          onSubmitEditing={() => (next ? fields.enter(next, form.texts[next]) : finish())}
+          onSubmitEditing={() => (next ? enter(next) : finish())}
         />
       )
     );
   };
 
-  const isTotalOffered = canTotal(exam, form.year);
   return (
-    <DialogFrame isTall name='This paper' onDismiss={finish}>
+    <DialogFrame
+      isTall
+      name='Test setup'
+      onDismiss={finish}
+      onShow={() => start !== 'top' && enter(start)}
+    >
       <ScrollView {...view.scrollerProps}>
         <View {...view.contentProps} style={styles.content}>
-          <Heading of='screen'>This paper</Heading>
-          {last && (
+          <Heading of='screen'>Test setup</Heading>
+          {last?.paper && (
             <ListRow
               testID='last-paper'
-              title='Same as my last paper'
-              detail={setupText(exam, last)}
-              onPress={() => setForm(formFor(exam, last))}
+              title={`Same as on ${dayText(last.takenOn)}`}
+              detail={settingsText(last.paper)}
+              onPress={() => setForm(formFor({ ...last.paper, year: form.year }))}
             />
           )}
-          <PartsDone
-            parts={partsOf(exam, form)}
-            leftOut={form.leftOut}
-            error={errors.parts}
-            onChange={(leftOut) => setForm({ ...form, leftOut })}
-          />
-          {(asked.includes('questions') || isTotalOffered) && (
-            <Group title='Questions and points'>
-              <RuledBox>
-                {numberRow('questions')}
-                {isTotalOffered && (
-                  <TickRow
-                    testID='one-total'
-                    title='Free response as one total'
-                    isTicked={form.isOneTotal}
-                    onChange={(isOneTotal) => setForm(withOneTotal(exam, form, isOneTotal))}
-                  />
-                )}
-                {numberRow('freeResponsePoints')}
-              </RuledBox>
+          {yearsOf(exam).length > 1 && (
+            <Group title='Exam format'>
+              <YearChoice
+                exam={exam}
+                chosen={form.year}
+                onChoose={(year) => setForm({ ...form, year })}
+              />
             </Group>
           )}
+          <Group title='Questions and points'>
+            <RuledBox>
+              {numberRow('questions')}
+              {canTotal(exam, form.year) && (
+                <TickRow
+                  testID='one-total'
+                  title='Free response as one total'
+                  isTicked={form.isOneTotal}
+                  onChange={(isOneTotal) => setForm({ ...form, isOneTotal })}
+                />
+              )}
+              {numberRow('freeResponsePoints')}
+            </RuledBox>
+          </Group>
           <Group title='Cutoffs'>
             <Text variant='small' tone='inkMuted'>
               A released exam has a scoring worksheet, whose cutoffs can replace our estimates.
             </Text>
-            <RuledBox>
+            <RuledBox ref={worksheetBox}>
               <TickRow
                 testID='worksheet'
                 title='Use its worksheet'
                 isTicked={form.hasWorksheet}
-                onChange={(hasWorksheet) => setForm({ ...form, hasWorksheet })}
+                onChange={(hasWorksheet) => {
+                  if (hasWorksheet) view.revealOnceOpen(worksheetBox);
+                  setForm({ ...form, hasWorksheet });
+                }}
               />
               {WORKSHEET_NUMBERS.map(numberRow)}
             </RuledBox>

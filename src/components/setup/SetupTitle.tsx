@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
-import { briefSetupText } from '../../lib/setup/setupWording';
+import { onShow } from '../../lib/draft/draft';
+import { setupText } from '../../lib/setup/setupWording';
 import { testName } from '../../lib/history/historyWording';
 import { dotted } from '../../lib/wording';
 import { corner } from '../../theme/tokens';
@@ -12,9 +13,9 @@ import { Text } from '../ui/Text';
 
 /** The Calculator's title and its setup, as one button that opens the sheet. */
 export function SetupTitle({ onPress }: { onPress: () => void }): ReactNode {
-  const { exam, isEdit, stored } = useDraftStore().getState();
-  const setup = useDraft((draft) => briefSetupText(exam, draft.setup));
-  const [title] = useState(isEdit && stored ? dotted('Edit', testName(stored.test)) : exam.name);
+  const { exam, tie } = useDraftStore().getState();
+  const setup = useDraft((draft) => setupText(onShow(draft).setup) || 'Test setup');
+  const [title] = useState(tie.kind === 'editing' ? dotted('Edit', testName(tie.test)) : exam.name);
   return (
     <Tappable
       testID='paper'

@@ -2,9 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import { useToast } from '../../store/toast';
 import { themedStyles } from '../../theme/theming';
 import { size, space } from '../../theme/tokens';
+import { useToastPlace } from './toastPlace';
 
 type Props = {
   isAboveTabs?: boolean;
@@ -18,7 +18,7 @@ export function Footer({ isAboveTabs, isFlush, children }: Props): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const inset = useKeyboardHeight() > 0 ? 0 : bottom;
-  useEffect(() => () => useToast.setState({ floor: undefined }), []);
+  useEffect(() => () => useToastPlace.setState({ floor: undefined }), []);
   return (
     <View
       style={[
@@ -27,7 +27,7 @@ export function Footer({ isAboveTabs, isFlush, children }: Props): ReactNode {
         { paddingBottom: space.sm + (isAboveTabs ? 0 : inset) }
       ]}
       onLayout={({ nativeEvent: { layout } }) =>
-        useToast.setState({ floor: layout.height + (isAboveTabs ? size.tabBar + bottom : 0) })
+        useToastPlace.setState({ floor: layout.height + (isAboveTabs ? size.tabBar + bottom : 0) })
       }
     >
       {children}

@@ -12,12 +12,13 @@ import { isScreenReaderOn } from '../ui/screenReader';
 import { Tappable } from '../ui/Tappable';
 import { useShieldLastTap } from '../ui/TapShield';
 import { Text } from '../ui/Text';
+import { useToastPlace } from './toastPlace';
 
 /** Floats above the pinned footer or the tab bar. Touches pass through all but its button. */
 export function Toast(): ReactNode {
   const styles = useStyles();
-  const message = useToast((state) => state.message);
-  const floor = useToast((state) => state.message && state.floor);
+  const message = useToast((state) => state.message ?? state.failedSave);
+  const floor = useToastPlace((state) => message && state.floor);
   const { bottom } = useSafeAreaInsets();
   const hasKeyboard = useKeyboardHeight() > 0;
   const flexBasis = 3 * size.touch * useTextScale();
@@ -44,6 +45,9 @@ export function Toast(): ReactNode {
           key={message.id}
           testID='toast'
           style={[styles.toast, message.isError && styles.error]}
+          onLayout={({ nativeEvent: { layout } }) =>
+            useToastPlace.setState({ reach: { height: layout.height + space.md } })
+          }
         >
           <View style={[styles.news, { flexBasis }]}>
             <Icon name={message.isError ? 'warning' : 'check'} color='page' />

@@ -9,13 +9,14 @@ import { TapShield, useShieldLastTap } from './TapShield';
 type Props = {
   name: string;
   onDismiss: () => void;
+  onShow?: () => void;
   /** Fills the height, so that no row moves when another appears. */
   isTall?: boolean;
   children: ReactNode;
 };
 
 /** Shown for as long as it is mounted. Back, Escape and a tap outside dismiss it. */
-export function DialogFrame({ name, onDismiss, isTall, children }: Props): ReactNode {
+export function DialogFrame({ name, onDismiss, onShow, isTall, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const shieldLastTap = useShieldLastTap();
@@ -33,6 +34,7 @@ export function DialogFrame({ name, onDismiss, isTall, children }: Props): React
       navigationBarTranslucent
       aria-label={name}
       onRequestClose={onDismiss}
+      onShow={onShow}
     >
       <TapShield>
         <KeyboardAvoidingView behavior='padding' style={styles.scrim}>

@@ -1,13 +1,13 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../theme/theming';
 import { corner } from '../../theme/tokens';
 
 /** A bordered box with a rule between its rows. */
-export function RuledBox({ children }: { children: ReactNode }): ReactNode {
+export function RuledBox({ ref, children }: { ref?: Ref<View>; children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.box}>
+    <View ref={ref} style={styles.box}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (

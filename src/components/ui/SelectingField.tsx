@@ -6,7 +6,6 @@ import { selectText } from './selectText';
 export type SelectingFieldProps = Omit<TextInputProps, 'onFocus'> & {
   ref: Ref<TextInput>;
   'aria-label': string;
-  value: string;
   /** False leaves the caret where a tap puts it. */
   selects?: boolean;
   onFocus: () => void;
@@ -27,7 +26,7 @@ export function SelectingField({
       {...rest}
       ref={field}
       onFocus={() => {
-        if (selects && field.current) selectText(field.current, rest.value);
+        if (selects && field.current) selectText(field.current, rest.value ?? '');
         onFocus();
       }}
     />

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View, type GestureResponderEvent, type PointerEvent } from 'react-native';
+import type { GestureResponderEvent, PointerEvent } from 'react-native';
 import { themedStyles } from '../../theme/theming';
 import { corner, size, space } from '../../theme/tokens';
 import { Icon } from './Icon';
@@ -8,7 +8,12 @@ import { Tappable } from './Tappable';
 const HOLD_MS = 400;
 const REPEAT_MS = 90;
 
-type Props = { icon: 'minus' | 'plus'; name: string; testID: string; onStep: () => void };
+type Props = {
+  icon: 'minus' | 'plus';
+  name: string;
+  testID: string;
+  onStep: (isHeld: boolean) => void;
+};
 
 /** Steps once on a tap, and again and again while held and not left. A scroll does neither. */
 export function Stepper({ icon, name, testID, onStep }: Props): ReactNode {
@@ -26,8 +31,8 @@ export function Stepper({ icon, name, testID, onStep }: Props): ReactNode {
   const startRepeating = ({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent): void => {
     heldAt.current = { x, y };
     stopRepeating();
-    onStep();
-    repeater.current = setInterval(onStep, REPEAT_MS);
+    onStep(false);
+    repeater.current = setInterval(() => onStep(true), REPEAT_MS);
   };
 
   return (
@@ -35,7 +40,7 @@ export function Stepper({ icon, name, testID, onStep }: Props): ReactNode {
       testID={testID}
       aria-label={name}
       delayLongPress={HOLD_MS}
-      onPress={onStep}
+      onPress={() => onStep(false)}
       onLongPress={startRepeating}
       onPressOut={stopRepeating}
       onPointerMove={stopIfLeft}
@@ -43,20 +48,19 @@ export function Stepper({ icon, name, testID, onStep }: Props): ReactNode {
       pressRetentionOffset={0}
       style={styles.target}
     >
-      <View style={styles.key}>
-        <Icon name={icon} color='accentInk' />
-      </View>
+      <Icon name={icon} color='accentInk' />
     </Tappable>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  target: { borderRadius: corner.sm, userSelect: 'none' },
-  key: {
-    height: size.touch - space.sm,
+  target: {
     alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: corner.sm,
-    backgroundColor: palette.well
+    // The key looks smaller than its target.
+    borderWidth: space.xs - 1,
+    borderColor: palette.page,
+    borderRadius: corner.md,
+    backgroundColor: palette.well,
+    userSelect: 'none'
   }
 }));

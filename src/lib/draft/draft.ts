@@ -1,188 +1,107 @@
 import type { Day, Exam, Format, PracticeTest, RawScores, Section, Setup } from '../../data/types';
-import { DEFAULT_SETUP, formatOf } from '../setup/format';
-import { keptLabel } from '../labels';
-import { rawOf } from '../score/score';
-import { parseWholeNumber } from '../typing';
+import { lastResult, oncePer } from '../memo';
+import { formatOf, ofKind, sectionKey, TOTAL_ID } from '../setup/format';
+import { formFor, readForm, type SetupForm } from '../setup/setupForm';
 
-/** `overMaximum` becomes `accepted` once Save has led the user to it. */
-type Slip = 'notWhole' | 'overMaximum' | 'accepted';
-
-/** The saved test that a draft was opened on, or was last saved as. */
-export type Stored = {
-  test: PracticeTest;
-  format: Format;
-  /** Each `updatedAt` that this draft has seen or written. */
-  versions: readonly number[];
-  isWriting?: boolean;
+/** What the user gave for one section. */
+export type Entry = {
+  /** As given, so it may be above the maximum. Absent for a blank. */
+  value?: number;
+  isTyped?: boolean;
+  /** The field's text while it is being typed, or for as long as it is no whole number. */
+  text?: string;
+  /** When Save last led the user to this slip, and the maximum that it showed them. */
+  shown?: { at: number; maxRaw: number };
 };
 
+/** The record that a draft was just saved as, or is editing. */
+export type Tie =
+  | { kind: 'none'; test?: never; isWriting?: never }
+  | { kind: 'saved' | 'editing'; test: PracticeTest; isWriting?: boolean };
+
+/** Only what the user entered and chose. All else is derived. */
 export type Draft = {
   exam: Exam;
-  setup: Setup;
-  format: Format;
-  raw: RawScores;
-  /** The values of rows that a setting has taken away, by task, for a change of mind. */
-  shelved: RawScores;
-  /** The paper before the last change of year, which may have had settings that this year lacks. */
-  beforeYear?: Setup;
-  /** The paper that was set, while "Leave it out" has narrowed it for one student. */
-  setForClass?: Setup;
-  /** The rows last set by typing, by section id. */
-  typed: Readonly<Record<string, { text: string; slip?: Slip; unclamped?: number } | undefined>>;
+  form: SetupForm;
+  /** By `sectionKey`, for every section ever shown, so that a change of setup loses nothing. */
+  entries: Readonly<Record<string, Entry | undefined>>;
+  skipsBlanks: boolean;
   label: string;
-  /** Null until a day is picked: today, whenever Save is tapped. */
+  /** Null until a day is picked. */
   takenOn: Day | null;
-  /** Whether there has been an input or a tap on a goal. */
-  isTouched: boolean;
-  isEdit: boolean;
-  stored?: Stored;
+  /** A tap on a goal shows a plan even before the first entry. */
+  hasAskedForPlan: boolean;
+  tie: Tie;
 };
 
-function clamp({ maxRaw }: Section, value: number): number {
-  return Math.min(maxRaw, Math.max(0, value));
-}
+export const UNTIED: Tie = { kind: 'none' };
 
-function rawFor({ sections }: Format, source: RawScores): RawScores {
-  return Object.fromEntries(
-    sections.map((section) => [section.id, clamp(section, rawOf(source, section.id))])
-  );
-}
+const UNTOUCHED = { entries: {}, label: '', hasAskedForPlan: false, tie: UNTIED };
 
-export function newDraft(exam: Exam, setup: Setup = DEFAULT_SETUP): Draft {
-  const format = formatOf(exam, setup);
-  return {
-    exam,
-    setup,
-    format,
-    raw: rawFor(format, {}),
-    shelved: {},
-    beforeYear: undefined,
-    setForClass: undefined,
-    typed: {},
-    label: '',
-    takenOn: null,
-    isTouched: false,
-    isEdit: false,
-    stored: undefined
-  };
+export function newDraft(exam: Exam, setup: Setup, skipsBlanks: boolean = false): Draft {
+  return { ...UNTOUCHED, exam, form: formFor(setup), skipsBlanks, takenOn: null };
 }
 
 export function editDraft(exam: Exam, setup: Setup, test: PracticeTest): Draft {
-  const draft = newDraft(exam, setup);
+  const { sections, skipped } = formatOf(exam, setup, test.paper?.leftOut);
   return {
-    ...draft,
-    raw: rawFor(draft.format, test.raw),
+    ...newDraft(exam, setup, skipped.length > 0),
+    entries: Object.fromEntries(
+      sections.map((section) => [sectionKey(section), { value: test.raw[section.id] }])
+    ),
     label: test.label ?? '',
-    takenOn: test.takenOn,
-    isTouched: true,
-    isEdit: true,
-    stored: { test, format: draft.format, versions: [test.updatedAt] }
+    tie: { kind: 'editing', test }
   };
-}
-
-function withTyped(draft: Draft, section: Section, entry: Draft['typed'][string]): Draft {
-  return { ...draft, typed: { ...draft.typed, [section.id]: entry } };
-}
-
-export function touch(draft: Draft): Draft {
-  return draft.isTouched ? draft : { ...draft, isTouched: true };
-}
-
-export function valueOf(draft: Draft, section: Section): number {
-  return rawOf(draft.raw, section.id);
-}
-
-export function fieldTextOf(draft: Draft, section: Section): string {
-  return draft.typed[section.id]?.text ?? String(valueOf(draft, section));
-}
-
-export function setValue(draft: Draft, section: Section, wanted: number): Draft {
-  const value = clamp(section, Math.round(wanted));
-  const untyped = draft.typed[section.id] ? withTyped(draft, section, undefined) : draft;
-  if (value === valueOf(draft, section)) return untyped;
-  return { ...untyped, isTouched: true, raw: { ...draft.raw, [section.id]: value } };
-}
-
-export function stepValue(draft: Draft, section: Section, step: number): Draft {
-  return setValue(draft, section, valueOf(draft, section) + step);
-}
-
-/** The text stays as typed, or "12.5" in a 4-point row would become "4.5". */
-export function typeValue(draft: Draft, section: Section, text: string): Draft {
-  const value = parseWholeNumber(text);
-  if (value === null) return withTyped(draft, section, { text, slip: 'notWhole' });
-  const over = value > section.maxRaw && ({ slip: 'overMaximum', unclamped: value } as const);
-  return withTyped(setValue(draft, section, value), section, { text, ...over });
-}
-
-/** On leaving a field, it shows the number that counts, if its text is one. */
-export function finishTyping(draft: Draft, section: Section): Draft {
-  const entry = draft.typed[section.id];
-  if (!entry || entry.slip === 'notWhole') return draft;
-  return withTyped(draft, section, { ...entry, text: String(valueOf(draft, section)) });
-}
-
-export function wasTyped(draft: Draft): boolean {
-  return Object.values(draft.typed).some((entry) => entry !== undefined);
-}
-
-/** The first row that the user must see before the paper is saved. */
-export function firstSlip({ format, typed }: Draft): Section | undefined {
-  return format.sections.find(({ id }) => typed[id]?.slip && typed[id].slip !== 'accepted');
-}
-
-/** For when the user has been led to a row. A number over the maximum may then stand. */
-export function showSlip(draft: Draft, section: Section): Draft {
-  const entry = draft.typed[section.id];
-  if (entry?.slip !== 'overMaximum') return draft;
-  return withTyped(draft, section, { ...entry, text: String(section.maxRaw), slip: 'accepted' });
-}
-
-/** The field is never cut, because an input method may be composing. Save does the cutting. */
-export function isLabelTooLong({ label }: Draft): boolean {
-  return keptLabel(label) !== label.trim();
-}
-
-/** The day that Save would store. Only a test already saved with a future day may keep one. */
-export function dayTaken({ takenOn, stored }: Draft, today: Day): Day {
-  return takenOn !== null && (takenOn <= today || takenOn === stored?.test.takenOn)
-    ? takenOn
-    : today;
 }
 
 /** Outside Edit the label goes too, so that the next student is not saved under the last one's name. */
 export function reset(draft: Draft): Draft {
-  const { exam, setup, setForClass = setup, takenOn, label, isEdit, stored } = draft;
-  return { ...newDraft(exam, setForClass), takenOn, ...(isEdit && { label, isEdit, stored }) };
+  return { ...draft, ...(draft.tie.kind === 'editing' ? { entries: {} } : UNTOUCHED) };
 }
 
-export function hasResults({ raw }: Draft): boolean {
-  return Object.values(raw).some((value) => value > 0);
+const setups = oncePer<SetupForm, Format & { setup: Setup }>();
+
+/** The draft's setup, and its format with nothing skipped: all that is on show. */
+export function onShow({ exam, form }: Draft): Format & { setup: Setup } {
+  return setups(form, () => {
+    const { setup } = readForm(exam, form);
+    return { setup, ...formatOf(exam, setup) };
+  });
 }
 
-/** Whether the paper on screen is the one that was saved. */
-export function matchesStored(draft: Draft): boolean {
-  if (!draft.stored || firstSlip(draft)) return false;
-  const { test, format } = draft.stored;
-  return (
-    format === draft.format &&
-    format.sections.every(({ id }) => rawOf(draft.raw, id) === rawOf(test.raw, id)) &&
-    (draft.takenOn ?? test.takenOn) === test.takenOn &&
-    keptLabel(draft.label) === keptLabel(test.label ?? '')
-  );
+/** What a section counts as, or undefined for a blank. */
+export function valueOf(draft: Draft, section: Section): number | undefined {
+  const given = givenFor(draft, section);
+  return given && Math.min(given, section.maxRaw);
 }
 
-/** Whether dropping the draft would lose something that the user entered. */
-export function isUnsaved(draft: Draft): boolean {
-  if (draft.stored) return !matchesStored(draft);
-  return hasResults(draft) || draft.label.trim() !== '' || firstSlip(draft) !== undefined;
+/** The number before any clamping. One total follows its tasks until it is itself entered. */
+export function givenFor(draft: Draft, section: Section): number | undefined {
+  const entry = draft.entries[sectionKey(section)];
+  if (entry || section.id !== TOTAL_ID) return entry?.value;
+  const tasks = ofKind('fr', formatOf(draft.exam, { year: draft.form.year }).sections);
+  const values = tasks.flatMap((task) => valueOf(draft, task) ?? []);
+  return values.length > 0 ? values.reduce((sum, value) => sum + value) : undefined;
 }
 
-/** `either` is a change after Save, which may be a correction or the next student. */
-type SaveOffer = 'save' | 'saved' | 'either';
+export function blanksOf(draft: Draft): Section[] {
+  return onShow(draft).sections.filter((section) => valueOf(draft, section) === undefined);
+}
 
-export function saveOffer(draft: Draft): SaveOffer {
-  if (!draft.stored || draft.isEdit) return 'save';
-  if (!matchesStored(draft)) return 'either';
-  return draft.stored.isWriting ? 'save' : 'saved';
+export type Results = { format: Format; raw: RawScores; isEmpty: boolean };
+
+export function resultsIf(skipsBlanks: boolean, draft: Draft): Results {
+  const { setup, sections } = onShow(draft);
+  const blankIds = blanksOf(draft).map(({ id }) => id);
+  const isEmpty = blankIds.length === sections.length;
+  const format = formatOf(draft.exam, setup, skipsBlanks && !isEmpty ? blankIds : []);
+  const values = format.sections.map((section) => [section.id, valueOf(draft, section) ?? 0]);
+  return { format, raw: Object.fromEntries(values), isEmpty };
+}
+
+/** What the score, the plan and Save work on. Every part of the Calculator asks on every step. */
+export const resultsOf = lastResult((draft: Draft) => resultsIf(draft.skipsBlanks, draft));
+
+export function hasResults(draft: Draft): boolean {
+  return Object.values(resultsOf(draft).raw).some((value) => value > 0);
 }

@@ -1,20 +1,20 @@
 import { DEFAULT_YEAR } from '../../data/builders';
-import type { Day, PracticeTest, Section } from '../../data/types';
+import type { Day, PracticeTest } from '../../data/types';
 import { briefDayText, dayText } from '../dates';
 import type { ExamHistory } from './history';
 import { shownLabel } from '../labels';
-import { KIND_NAMES, partsText, settingsText, yearText } from '../setup/setupWording';
-import { blankKind, formatOfTest, isPart, setupOf } from './records';
+import { settingsText, yearText } from '../setup/setupWording';
+import { formatOfTest, isPart, setupOf } from './records';
 import { countText, dotted, percentText, scoreText } from '../wording';
 
-/** Empty for a whole paper. */
+/** Empty for a whole test. */
 export function partText(test: PracticeTest): string {
   if (!isPart(test)) return '';
   const format = formatOfTest(test);
-  return format ? `Part: ${partsText(format)}` : 'Part of an exam';
+  return format ? `Part: ${format.sections.map(({ name }) => name).join(', ')}` : 'Part of an exam';
 }
 
-/** How a saved paper differs from the default one. */
+/** How a saved test’s setup differs from the default one. */
 export function savedSetupText(test: PracticeTest): string {
   const setup = setupOf(test);
   return dotted(
@@ -33,17 +33,16 @@ export function resultText(test: PracticeTest): string {
   return `${scoreText(test)} (${percentText(test.composite)}${isPart(test) ? ', part' : ''})`;
 }
 
-export function blankText(kind: Section['kind']): string {
-  return `${KIND_NAMES[kind]} counted as 0`;
-}
-
-export function savedText(verb: 'Saved' | 'Updated', test: PracticeTest, today: Day): string {
-  const blank = blankKind(test);
+export function savedText(
+  verb: 'Saved' | 'Updated',
+  test: PracticeTest,
+  _examTests: readonly PracticeTest[],
+  today: Day
+): string {
   return dotted(
     `${verb} ${resultText(test)}`,
     shownLabel(test.label),
-    test.takenOn !== today && briefDayText(test.takenOn, today),
-    blank && blankText(blank)
+    test.takenOn !== today && briefDayText(test.takenOn, today)
   );
 }
 

@@ -1,8 +1,6 @@
 import { savedTest } from '../../../testing/examples';
-import { examWithId } from '../../data/catalog';
-import { editDraft } from '../draft/draft';
-import { DEFAULT_SETUP } from '../setup/format';
-import { bareInputs, blankKind, editedTest, leavingOut, setupOf } from './records';
+import { editedTest } from './recording';
+import { bareInputs, formatOfTest, isPart, likelyBlanks, setupOf } from './records';
 
 const older = savedTest('psychology', [50, 4, 5], '2025-04-01', { formatYear: '2024-25' });
 
@@ -13,7 +11,7 @@ test.each([
   ['an extra section', { raw: { ...older.raw, essay: 0 } }, false],
   ["this year's format, whatever it stored", { formatYear: '2025-26', composite: 1 }, true],
   [
-    'every row left out',
+    'every section skipped',
     { formatYear: '2025-26', paper: { leftOut: ['mc', 'aaq', 'ebq'] } },
     false
   ],
@@ -33,8 +31,7 @@ test('an edit keeps an older year, and the fields and sections that this release
   const edit = (saved) =>
     editedTest(
       saved,
-      editDraft(examWithId(saved.examId), DEFAULT_SETUP, saved),
-      saved.takenOn,
+      { ...saved, setup: setupOf(saved), format: formatOfTest(saved) },
       saved.updatedAt
     );
   const later = {
@@ -44,30 +41,30 @@ test('an edit keeps an older year, and the fields and sections that this release
     raw: { ...older.raw, oral: 3 },
     paper: { timed: true }
   };
-  expect([edit(older), edit(later)]).toEqual([older, later]);
+  const withWorksheet = savedTest('psychology', [50, 4, 5], '2027-01-04', {
+    paper: { worksheet: { total: 100, cutoffs: [27, 42, 58, 72], source: '2014' } }
+  });
+  expect([older, later, withWorksheet].map(edit)).toEqual([older, later, withWorksheet]);
 });
 
 test.each([
-  [[44, 0, 0, 0, 0, 0], 'fr'],
-  [[0, 0, 0, 0, 7, 0], 'mc'],
-  [[44, null, null, null, 0, null], 'fr'],
-  [[44, 0, 0, 0, 1, 0], undefined],
-  [[44, null, null, null, null, null], undefined],
-  [[0, null, null, null, null, null], undefined],
-  [[0, 0, 0, 0, 0, 0], undefined]
-])('in %j the blank kind is %s', (values, kind) => {
-  expect(blankKind(savedTest('us-history', values))).toBe(kind);
+  [[44, 1, 1, 1, 0, 1], ['dbq']],
+  [
+    [44, 0, 0, 1, 1, 0],
+    ['saq1', 'saq2', 'leq']
+  ],
+  [[44, null, null, null, 0, null], ['dbq']],
+  [[44, 0, 0, 0, 1, 1], []],
+  [[0, null, null, null, null, null], []]
+])('in %j the zeros that were likely not done are %j', (values, ids) => {
+  expect(likelyBlanks(savedTest('us-history', values)).map(({ id }) => id)).toEqual(ids);
 });
 
-test('leaving out the zeros makes a part of the same test', () => {
-  const zeros = savedTest('us-history', [44], '2027-01-04', { label: 'AB' });
-  expect(leavingOut(zeros, 'fr', 7)).toEqual({
-    ...zeros,
-    raw: { mc: 44 },
-    paper: { leftOut: ['saq1', 'saq2', 'saq3', 'dbq', 'leq'] },
-    composite: 80,
-    scoreLow: 5,
-    scoreHigh: 5,
-    updatedAt: 7
-  });
+test.each([
+  [{ questions: 22 }, true],
+  [{ questions: 23 }, false],
+  [{ freeResponsePoints: 27 }, true],
+  [{ freeResponsePoints: 28 }, false]
+])('whether Calculus with %j is a part', (paper, expected) => {
+  expect(isPart(savedTest('calculus-ab', [20, 5], '2027-01-04', { paper }))).toBe(expected);
 });

@@ -1,112 +1,27 @@
 import { DEFAULT_YEAR } from '../../data/builders';
 import { examWithId } from '../../data/catalog';
-import type {
-  Day,
-  Exam,
-  Format,
-  SetupSettings,
-  PracticeTest,
-  RawScores,
-  Section,
-  Setup
-} from '../../data/types';
-import type { Draft } from '../draft/draft';
-import {
-  canTotal,
-  DEFAULT_SETUP,
-  formatOf,
-  ofKind,
-  sectionsOf,
-  TOTAL_ID,
-  yearsOf
-} from '../setup/format';
-import { keptLabel } from '../labels';
-import { isOrdinary, tidied } from '../setup/setup';
+import type { Format, PracticeTest, Section, Setup } from '../../data/types';
+import { startOfItsDay } from '../dates';
+import { oncePer } from '../memo';
 import { predict, rawOf } from '../score/score';
+import { commonUnits, worthOf } from '../score/units';
+import { canTotal, formatOf, publishedCount, yearsOf } from '../setup/format';
+import { tidied } from '../setup/setup';
 
-/** What a record takes from the paper: its settings, the rows done and what they give. */
-function scored(
-  exam: Exam,
-  setup: Setup,
-  values: RawScores
-): Pick<PracticeTest, 'raw' | 'composite' | 'scoreLow' | 'scoreHigh' | 'formatYear' | 'paper'> {
-  const format = formatOf(exam, setup);
-  const raw = Object.fromEntries(format.sections.map(({ id }) => [id, rawOf(values, id)]));
-  const paper = isOrdinary(setup.paper) ? undefined : setup.paper;
-  return { raw, ...predict(format, raw), formatYear: setup.year, paper };
-}
-
-export function newTest(draft: Draft, id: string, takenOn: Day, now: number): PracticeTest {
-  return {
-    id,
-    examId: draft.exam.id,
-    takenOn,
-    label: keptLabel(draft.label) || undefined,
-    ...scored(draft.exam, draft.setup, draft.raw),
-    createdAt: now,
-    updatedAt: now
-  };
-}
-
-function without<Value>(
-  names: readonly string[],
-  fields: Readonly<Record<string, Value>> = {}
-): Record<string, Value> {
-  return Object.fromEntries(Object.entries(fields).filter(([name]) => !names.includes(name)));
-}
-
-const SETUP_FIELDS: (keyof SetupSettings)[] = [
-  'questions',
-  'freeResponsePoints',
-  'leftOut',
-  'worksheet'
-];
-
-/** Fields and sections that this release does not know stay in the record. */
-function rescored(test: PracticeTest, setup: Setup, values: RawScores, now: number): PracticeTest {
-  const exam = examWithId(test.examId);
-  const result = scored(exam, setup, values);
-  const knownIds = [
-    TOTAL_ID,
-    ...Object.values(exam.formats).flatMap((rows) => rows.map(({ id }) => id))
-  ];
-  const paper = { ...without<unknown>(SETUP_FIELDS, test.paper), ...result.paper };
-  return {
-    ...test,
-    ...result,
-    raw: { ...result.raw, ...without(knownIds, test.raw) },
-    paper: isOrdinary(paper) ? undefined : paper,
-    formatYear: setup.year === setupOf(test)?.year ? test.formatYear : setup.year,
-    updatedAt: now
-  };
-}
-
-export function editedTest(
-  test: PracticeTest,
-  draft: Draft,
-  takenOn: Day,
-  now: number
-): PracticeTest {
-  return {
-    ...rescored(test, draft.setup, draft.raw, now),
-    takenOn,
-    label: keptLabel(draft.label) || undefined
-  };
-}
+type Rebuilt = { setup?: Setup; format?: Format };
 
 /**
- * The paper that a test was saved on, unless this release cannot rebuild it. A record holds no
- * maxima, so one from a year that is not bundled counts as having the default year's sections only
- * if its ids match and its inputs still give its stored composite.
+ * A record holds no maxima, so one from a year that is not bundled counts as having the default
+ * year's sections only if its ids match and its inputs still give its stored composite.
  */
-export function setupOf(test: PracticeTest): Setup | undefined {
+function rebuild(test: PracticeTest): Rebuilt {
   const exam = examWithId(test.examId);
   const year = yearsOf(exam).find((known) => known === test.formatYear);
-  if (year && !test.paper) return { year, paper: {} };
+  const setup = tidied(exam, { ...test.paper, year: year ?? DEFAULT_YEAR });
+  if (setup.freeResponsePoints && !canTotal(exam, setup.year)) return {};
+  const format = formatOf(exam, setup, test.paper?.leftOut);
+  if (year && !test.paper) return { setup, format };
 
-  const setup = { year: year ?? DEFAULT_YEAR, paper: test.paper ?? {} };
-  if (setup.paper.freeResponsePoints && !canTotal(exam, setup.year)) return undefined;
-  const format = formatOf(exam, setup);
   const { sections } = format;
   const fits =
     sections.length > 0 &&
@@ -114,42 +29,53 @@ export function setupOf(test: PracticeTest): Setup | undefined {
     (year !== undefined ||
       (Object.keys(test.raw).length === sections.length &&
         predict(format, test.raw).composite === test.composite));
-  return fits ? tidied(exam, setup) : undefined;
+  return fits ? { setup, format } : {};
+}
+
+const rebuilt = oncePer<PracticeTest, Rebuilt>();
+
+/** Undefined, like its format, for a test that this release cannot rebuild. */
+export function setupOf(test: PracticeTest): Setup | undefined {
+  return rebuilt(test, () => rebuild(test)).setup;
 }
 
 export function formatOfTest(test: PracticeTest): Format | undefined {
-  const setup = setupOf(test);
-  return setup && formatOf(examWithId(test.examId), setup);
+  return rebuilt(test, () => rebuild(test)).format;
 }
 
-export function isPart({ paper }: PracticeTest): boolean {
-  return (paper?.leftOut?.length ?? 0) > 0;
+export function hasSkipped({ paper }: PracticeTest): boolean {
+  return Boolean(paper?.leftOut?.length);
 }
 
-/** The kind of row in which a test has nothing at all, which more often means "not done". */
-export function blankKind(test: PracticeTest): Section['kind'] | undefined {
+/** A section was skipped, or the questions or the one total are at most half the published number. */
+export function isPart(test: PracticeTest): boolean {
+  if (hasSkipped(test)) return true;
+  const setup = test.paper && setupOf(test);
+  if (!setup) return false;
+  const isShort = (kind: Section['kind'], count: number = Infinity): boolean =>
+    2 * count <= publishedCount(examWithId(test.examId), setup.year, kind);
+  return isShort('mc', setup.questions) || isShort('fr', setup.freeResponsePoints);
+}
+
+/** The sections at 0, if they are worth a quarter of the exam: then they were likely not done. */
+export function likelyBlanks(test: PracticeTest): Section[] {
   const sections = formatOfTest(test)?.sections ?? [];
-  const blank = (['mc', 'fr'] as const).filter((kind) =>
-    ofKind(kind, sections).every(({ id }) => rawOf(test.raw, id) === 0)
-  );
-  const [kind] = blank;
-  return blank.length === 1 && kind && ofKind(kind, sections).length > 0 ? kind : undefined;
+  const zeros = sections.filter(({ id }) => rawOf(test.raw, id) === 0);
+  const units = commonUnits(zeros);
+  return zeros.length < sections.length && 4 * worthOf(units.sections) >= units.fullWorth
+    ? zeros
+    : [];
 }
 
-/** The test as a part of the exam, without its rows of this kind. */
-export function leavingOut(test: PracticeTest, kind: Section['kind'], now: number): PracticeTest {
-  const exam = examWithId(test.examId);
-  const setup = setupOf(test) ?? DEFAULT_SETUP;
-  const leftOut = [
-    ...(setup.paper.leftOut ?? []),
-    ...ofKind(kind, sectionsOf(exam, setup)).map(({ id }) => id)
-  ];
-  return rescored(
-    test,
-    tidied(exam, { ...setup, paper: { ...setup.paper, leftOut } }),
-    test.raw,
-    now
+/** Of the tests first saved on the newest such day, the one written last, as by a correction. */
+export function lastSaved(tests: readonly PracticeTest[]): PracticeTest | undefined {
+  const since = startOfItsDay(
+    tests.reduce((newest, { createdAt }) => Math.max(newest, createdAt), 0)
   );
+  let last: PracticeTest | undefined;
+  for (const test of tests)
+    if (test.createdAt >= since && test.updatedAt >= (last?.updatedAt ?? 0)) last = test;
+  return last;
 }
 
 /** The inputs of a test whose format is not known, and so neither are its maxima. */

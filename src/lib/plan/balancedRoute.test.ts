@@ -3,7 +3,7 @@ import { anyGoal, anyTest } from '../../../testing/arbitraries';
 import { BALANCED_CASES } from '../../../testing/cases';
 import { FORMATS, testFrom } from '../../../testing/examples';
 import { planFor } from './plan';
-import { gainOn } from './planLines';
+import { targetOn } from './planLines';
 import { predict } from '../score/score';
 
 const linesFor = (format, raw, goal, route = 'balanced') => planFor(format, raw, goal, route).lines;
@@ -11,7 +11,7 @@ const linesFor = (format, raw, goal, route = 'balanced') => planFor(format, raw,
 function targetsOf(format, raw, goal, route) {
   const lines = linesFor(format, raw, goal, route);
   return Object.fromEntries(
-    format.sections.map((section) => [section.id, raw[section.id] + gainOn(lines, section)])
+    format.sections.map((section) => [section.id, targetOn(lines, section) ?? raw[section.id]])
   );
 }
 

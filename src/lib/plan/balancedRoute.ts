@@ -1,48 +1,47 @@
 import type { Format, RawScores } from '../../data/types';
 import { MAX_PLAN_LINES, type PlanLine, type SectionLine } from './planLines';
-import { earnedOf, rawOf } from '../score/score';
+import { earnedOf, leastFor, rawOf } from '../score/score';
 import { unitValuesOf } from '../score/units';
 
-type Row = SectionLine & { unitValue: number };
+type Raise = SectionLine & { unitValue: number };
 
 /** Negative if `a` has the lower share of its maximum. Cross-multiplied, so that ties are exact. */
-function compareShares(a: Row, b: Row, valueOf: (row: Row) => number): number {
+function compareShares(a: Raise, b: Raise, valueOf: (raise: Raise) => number): number {
   return valueOf(a) * b.section.maxRaw - valueOf(b) * a.section.maxRaw;
 }
 
-const afterOneMore = ({ from, gain }: Row): number => from + gain + 1;
+const afterOneMore = ({ from, gain }: Raise): number => from + gain + 1;
 
-function weakest(rows: Row[]): Row {
-  return rows.reduce((low, row) =>
-    (compareShares(row, low, afterOneMore) || low.unitValue - row.unitValue) < 0 ? row : low
+function weakest(raises: Raise[]): Raise {
+  return raises.reduce((low, raise) =>
+    (compareShares(raise, low, afterOneMore) || low.unitValue - raise.unitValue) < 0 ? raise : low
   );
 }
 
-function raisedSections(format: Format, raw: RawScores, aim: number): Row[] {
+function raisedSections(format: Format, raw: RawScores, aim: number): Raise[] {
   const { sections, fullWorth } = unitValuesOf(format);
-  const rows = sections.map(({ section, unitValue }): Row => ({
+  const raises = sections.map(({ section, unitValue }): Raise => ({
     kind: 'section',
     section,
     unitValue,
     from: rawOf(raw, section.id),
     gain: 0
   }));
-  // Half a point short rounds up to the aim.
-  let surplus =
-    earnedOf(sections, raw) - Math.ceil(((2 * aim - 1) * fullWorth) / (2 * format.table.top));
-  const given: Row[] = [];
+  const [least, per] = leastFor(aim, format.table, fullWorth);
+  let surplus = earnedOf(sections, raw) - Math.ceil(least / per);
+  const given: Raise[] = [];
   while (surplus < 0) {
-    const row = weakest(rows);
-    row.gain += 1;
-    surplus += row.unitValue;
-    given.push(row);
+    const raise = weakest(raises);
+    raise.gain += 1;
+    surplus += raise.unitValue;
+    given.push(raise);
   }
-  for (const row of given.reverse()) {
-    if (row.unitValue > surplus) continue;
-    row.gain -= 1;
-    surplus -= row.unitValue;
+  for (const raise of given.reverse()) {
+    if (raise.unitValue > surplus) continue;
+    raise.gain -= 1;
+    surplus -= raise.unitValue;
   }
-  return rows.filter(({ gain }) => gain > 0);
+  return raises.filter(({ gain }) => gain > 0);
 }
 
 /** Lifts the weakest sections first, and asks for no unit that the aim does not need. */
@@ -56,7 +55,7 @@ export function balancedRoute(format: Format, raw: RawScores, aim: number): Plan
   const tasks = ranked.filter(({ section }) => section.kind === 'fr');
   const parts = tasks.slice(MAX_PLAN_LINES - 1 - (ranked.length - tasks.length));
   return [
-    ...ranked.filter((row) => !parts.includes(row)),
+    ...ranked.filter((raise) => !parts.includes(raise)),
     { kind: 'spread', parts, gain: parts.reduce((sum, { gain }) => sum + gain, 0) }
   ];
 }

@@ -61,7 +61,7 @@ test('a goal whose cutoff plus margin is above 100 is unreachable', () => {
   expect(nextStepText(plan)).toBe("A 5 isn't reachable from these inputs.");
 });
 
-test('a worksheet whose 5 needs full marks is still within reach', () => {
+test('a worksheet whose 5 needs every point is still within reach', () => {
   const { format, raw } = testFrom('calculus-ab', [22, 5, 5, 5, 4, 4, 4], {
     worksheet: { total: 108, cutoffs: [33, 41, 54, 108] }
   });
@@ -71,15 +71,23 @@ test('a worksheet whose 5 needs full marks is still within reach', () => {
 test.each([
   ['us-history', [44, null, null, null, null, null], 'For a 4, you need 47% of the rest'],
   ['macroeconomics', [60, null, null, null], "You're on track for a 4"],
-  ['cs-principles', [30, null], "A 4 isn't reachable from these inputs."]
+  ['cs-principles', [30, null], "A 4 isn't reachable from these inputs."],
+  ['cs-principles', [56, null], 'For a 4, you need 5 of 6 on the Create task']
 ])('part of %s has one plan on both routes', (examId, values, text) => {
   const { format, raw } = testFrom(examId, values);
   for (const route of ['fewest', 'balanced'])
     expect(nextStepText(planFor(format, raw, 4, route))).toBe(text);
 });
 
+test('the rest needs only what rounds up to a worksheet’s cutoff', () => {
+  const { format, raw } = testFrom('chemistry', [26, ...Array(7).fill(null)], {
+    worksheet: { total: 100, cutoffs: [27, 42, 58, 72] }
+  });
+  expect(nextStepText(planFor(format, raw, 5))).toBe('For a 5, you need 100% of the rest');
+});
+
 describe.each(FORMATS)('$name', (bundled) => {
-  test('at most three lines reach the goal, on any whole paper, however a pooled line is spread', () => {
+  test('at most three lines reach the goal, on any whole test, however a pooled line is spread', () => {
     fc.assert(
       fc.property(
         anyTest(bundled, { isWhole: true }),
@@ -102,18 +110,23 @@ describe.each(FORMATS)('$name', (bundled) => {
   test('the share of the rest that a part needs is the least whole percentage that is enough', () => {
     fc.assert(
       fc.property(anyTest(bundled), anyGoal, ({ format, raw }, goal) => {
-        fc.pre(format.leftOut.length > 0);
+        fc.pre(format.skipped.length > 0);
         const { table } = format;
         const earned = format.sections.reduce((sum, row) => sum + raw[row.id] * unitWorth(row), 0);
         const withRest = (percent) =>
-          format.leftOut.reduce((sum, { weight }) => sum + percent * weight, earned);
-        const aim = (100 * (table.cutoffs[`s${goal}`] + table.margin)) / table.top - 1e-9;
+          format.skipped.reduce((sum, { weight }) => sum + percent * weight, earned);
+        const aim = (100 * (table.cutoffs[`s${goal}`] + table.margin - 0.5)) / table.top - 1e-9;
         const { status, lines } = planFor(format, raw, goal);
         expect(status).toBe(
           withRest(0) >= aim ? 'onTrack' : withRest(100) < aim ? 'unreachable' : 'needsWork'
         );
-        for (const { percent } of lines)
-          expect([withRest(percent - 1) >= aim, withRest(percent) >= aim]).toEqual([false, true]);
+        for (const { needed, section } of lines) {
+          const step = 100 / (section?.maxRaw ?? 100);
+          expect([needed - 1, needed].map((steps) => withRest(steps * step) >= aim)).toEqual([
+            false,
+            true
+          ]);
+        }
       }),
       { numRuns: 60 }
     );

@@ -10,14 +10,14 @@ export type PlanLine =
   | { kind: 'pooled'; sections: Section[]; gain: number }
   /** Several tasks in one line, each with its own share of the gain. */
   | { kind: 'spread'; parts: SectionLine[]; gain: number }
-  /** For part of an exam: the percentage needed on what was left out. */
-  | { kind: 'rest'; percent: number };
+  /** What is needed of the skipped sections: a percentage, or the units of the only one. */
+  | { kind: 'rest'; needed: number; section?: Section };
 
-/** What the lines ask of this section in particular; 0 if nothing. */
-export function gainOn(lines: readonly PlanLine[], section: Section): number {
+/** The value that the lines ask this section to reach, if they name one. */
+export function targetOn(lines: readonly PlanLine[], section: Section): number | undefined {
   for (const line of lines) {
-    if (line.kind === 'section' && line.section === section) return line.gain;
-    if (line.kind === 'spread') return gainOn(line.parts, section);
+    if (line.kind === 'section' && line.section === section) return line.from + line.gain;
+    if (line.kind === 'spread') return targetOn(line.parts, section);
   }
-  return 0;
+  return undefined;
 }

@@ -26,7 +26,7 @@ test.each(SETUP_CASES)('$exam on another paper is "$score": $why', (example) => 
   const { format, raw } = testFrom(example.exam, example.raw, settings, year);
   expect(predict(format, raw).composite).toBe(example.composite);
   expect(scoreText(predict(format, raw))).toBe(example.score);
-  expect(format.leftOut.length > 0 ? restNeeded(format, raw, 4) : undefined).toBe(
+  expect(format.skipped.length > 0 ? restNeeded(format, raw, 4) : undefined).toBe(
     example.restNeededFor4
   );
 });
@@ -41,10 +41,10 @@ const times = ([a, b], [c, d]) => [a * c, b * d];
 const sum = (fractions) => fractions.reduce(plus, [0n, 1n]);
 const weightOf = ({ exactWeight }) => exactWeight.map(BigInt);
 
-function exactShare({ sections, leftOut }, raw) {
+function exactShare({ sections, skipped }, raw) {
   const earned = (rows) =>
     sum(rows.map((row) => times([BigInt(raw[row.id]), BigInt(row.maxRaw)], weightOf(row))));
-  const assumed = leftOut.map((row) => {
+  const assumed = skipped.map((row) => {
     const alike = sections.filter(({ kind }) => kind === row.kind);
     const basis = alike.length > 0 ? alike : sections;
     return times(weightOf(row), times(earned(basis), sum(basis.map(weightOf)).reverse()));

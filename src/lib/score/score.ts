@@ -2,12 +2,13 @@ import type {
   CutoffKey,
   CutoffTable,
   Format,
+  Fraction,
   Goal,
   Prediction,
   RawScores,
   Score
 } from '../../data/types';
-import { TENTHS_IN_FULL_MARKS, unitValuesOf, type Valued } from './units';
+import { roundedHalfUp, TENTHS_IN_FULL, unitValuesOf, type Valued } from './units';
 
 export const SCORES_WITH_CUTOFF = [2, 3, 4, 5] as const;
 type ScoreWithCutoff = (typeof SCORES_WITH_CUTOFF)[number];
@@ -37,10 +38,10 @@ export function earnedOf(sections: readonly Valued[], raw: RawScores): number {
   );
 }
 
-/** The exact share of full marks, out of `top` and rounded half up. */
+/** The exact share of a perfect result, out of `top` and rounded half up. */
 export function pointsOf(format: Format, raw: RawScores, top: number = format.table.top): number {
   const { fullWorth, sections } = unitValuesOf(format);
-  return Math.floor((2 * top * earnedOf(sections, raw) + fullWorth) / (2 * fullWorth));
+  return roundedHalfUp(top * earnedOf(sections, raw), fullWorth);
 }
 
 export function scoreAt(table: CutoffTable, points: number): Score {
@@ -53,7 +54,7 @@ export function predict(format: Format, raw: RawScores): Prediction {
   const { table } = format;
   const points = pointsOf(format, raw);
   return {
-    composite: pointsOf(format, raw, TENTHS_IN_FULL_MARKS) / 10,
+    composite: pointsOf(format, raw, TENTHS_IN_FULL) / 10,
     scoreLow: scoreAt(table, points - table.margin),
     scoreHigh: scoreAt(table, points + table.margin)
   };
@@ -84,4 +85,9 @@ export function scoreBands(table: CutoffTable): ScoreBand[] {
 /** The lowest points that are clear of any close call at the goal's cutoff. */
 export function aimFor(table: CutoffTable, goal: Goal): number {
   return cutoffOf(table, goal) + table.margin;
+}
+
+/** The least that must be earned, of `fullWorth`, for the points to round up to the aim. */
+export function leastFor(aim: number, { top }: CutoffTable, fullWorth: number): Fraction {
+  return [(2 * aim - 1) * fullWorth, 2 * top];
 }

@@ -1,9 +1,9 @@
-import type { Format, Section } from '../../data/types';
-import { oncePer } from '../oncePer';
+import type { Format, Fraction, Section } from '../../data/types';
+import { oncePer } from '../memo';
 
 // Floating point puts many composites 0.1 too low, so the rules work in whole numbers.
 
-export const TENTHS_IN_FULL_MARKS = 1000;
+export const TENTHS_IN_FULL = 1000;
 
 export function toTenths(percent: number): number {
   return Math.round(percent * 10);
@@ -12,14 +12,23 @@ export function toTenths(percent: number): number {
 export type Valued = { section: Section; unitValue: number };
 
 type UnitValues = {
-  /** What a perfect paper is worth. */
+  /** What a perfect test is worth. */
   fullWorth: number;
   /** What one raw unit of each section is worth, in exam order. */
   sections: Valued[];
 };
 
-export function greatestCommonDivisor(a: number, b: number): number {
+function greatestCommonDivisor(a: number, b: number): number {
   return b === 0 ? a : greatestCommonDivisor(b, a % b);
+}
+
+export function reduced(numerator: number, denominator: number): Fraction {
+  const divisor = greatestCommonDivisor(numerator, denominator);
+  return [numerator / divisor, denominator / divisor];
+}
+
+export function roundedHalfUp(numerator: number, denominator: number): number {
+  return Math.floor((2 * numerator + denominator) / (2 * denominator));
 }
 
 function unitDenominator({ exactWeight, maxRaw }: Section): number {
@@ -45,19 +54,19 @@ export function commonUnits(sections: readonly Section[]): UnitValues {
   };
 }
 
-/** The rows that a row left out is assumed to go as well as: those of its kind, or else all. */
+/** The sections that a skipped one is assumed to go as well as: those of its kind, or else all. */
 export function standInsFor({ kind }: Section, { sections }: Format): readonly Section[] {
   const alike = sections.filter((section) => section.kind === kind);
   return alike.length > 0 ? alike : sections;
 }
 
 function withRestAssumed(format: Format): UnitValues {
-  const own = commonUnits([...format.sections, ...format.leftOut]);
+  const own = commonUnits([...format.sections, ...format.skipped]);
   const done = own.sections.slice(0, format.sections.length);
-  const [missing] = format.leftOut;
+  const [missing] = format.skipped;
   if (!missing) return own;
 
-  // Multiple choice is one row, so every row left out has the same stand-ins.
+  // Multiple choice is one section, so every skipped one has the same stand-ins.
   const standIns = standInsFor(missing, format);
   const carried = worthOf(done.filter(({ section }) => standIns.includes(section)));
   const rest = own.fullWorth - worthOf(done);
@@ -73,7 +82,7 @@ function withRestAssumed(format: Format): UnitValues {
 
 const valuesByFormat = oncePer<Format, UnitValues>();
 
-/** What each unit adds to the estimate, in which the rows done also stand for those left out. */
+/** What each unit adds to the estimate, in which the sections done also stand for those skipped. */
 export function unitValuesOf(format: Format): UnitValues {
   return valuesByFormat(format, () => withRestAssumed(format));
 }

@@ -1,12 +1,12 @@
 import type { Format, RawScores, Section } from '../../data/types';
 import { predict, rawOf } from './score';
-import { greatestCommonDivisor, standInsFor, toTenths } from './units';
+import { standInsFor, toTenths } from './units';
 
 type Contribution = {
   section: Section;
-  /** Of the row's maximum: earned, or assumed for a row left out. */
+  /** Of the section's maximum: earned, or assumed for a skipped one. */
   share: number;
-  /** What the row adds to the composite. */
+  /** What the section adds to the composite. */
   hundredths: number;
 };
 
@@ -19,13 +19,13 @@ function shareOf(rows: readonly Section[], raw: RawScores): number {
 }
 
 /**
- * What each row adds. The figures add up to one that rounds to the composite: where rounding each
+ * What each section adds. The figures add up to one that rounds to the composite: where rounding each
  * alone would miss, those nearest to rounding the other way do so.
  */
 export function contributions(format: Format, raw: RawScores): Contribution[] {
-  const rows = [...format.sections, ...format.leftOut].map((section) => {
+  const rows = [...format.sections, ...format.skipped].map((section) => {
     const share = shareOf(
-      format.leftOut.includes(section) ? standInsFor(section, format) : [section],
+      format.skipped.includes(section) ? standInsFor(section, format) : [section],
       raw
     );
     const exact = 10_000 * share * section.weight;
@@ -40,11 +40,4 @@ export function contributions(format: Format, raw: RawScores): Contribution[] {
   );
   for (const row of nearestFirst.slice(0, Math.abs(gap))) row.hundredths += step;
   return rows;
-}
-
-/** Exact, so that the weights add up: "40%", or "1/15" where a percentage would have to be rounded. */
-export function weightText({ exactWeight: [part, whole] }: Section): string {
-  if ((100_000 * part) % whole === 0) return `${(100 * part) / whole}%`;
-  const divisor = greatestCommonDivisor(part, whole);
-  return `${part / divisor}/${whole / divisor}`;
 }

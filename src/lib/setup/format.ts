@@ -4,15 +4,14 @@ import type {
   Exam,
   Format,
   FormatYear,
-  SetupSettings,
   Section,
   Setup,
   Worksheet
 } from '../../data/types';
-import { commonUnits, TENTHS_IN_FULL_MARKS, toTenths, worthOf } from '../score/units';
+import { commonUnits, reduced, TENTHS_IN_FULL, toTenths, worthOf } from '../score/units';
 
 export const TOTAL_ID = 'fr';
-export const DEFAULT_SETUP: Setup = { year: DEFAULT_YEAR, paper: {} };
+export const DEFAULT_SETUP: Setup = { year: DEFAULT_YEAR };
 
 export function yearsOf(exam: Exam): FormatYear[] {
   return FORMAT_YEARS.filter((year) => year in exam.formats);
@@ -28,9 +27,9 @@ export function ofKind(kind: Section['kind'], sections: readonly Section[]): Sec
   return sections.filter((section) => section.kind === kind);
 }
 
-/** The questions or points that these rows are out of. */
-export function countOf(rows: readonly Section[]): number {
-  return rows.reduce((sum, { maxRaw }) => sum + maxRaw, 0);
+/** The questions or points that these sections are out of. */
+export function countOf(sections: readonly Section[]): number {
+  return sections.reduce((sum, { maxRaw }) => sum + maxRaw, 0);
 }
 
 /** The questions or points of one kind in the published exam. */
@@ -44,24 +43,40 @@ export function canTotal(exam: Exam, year: FormatYear): boolean {
   return sections.length > 1 && new Set(sections.map(({ unitValue }) => unitValue)).size === 1;
 }
 
-/** The same for the same task. Two format years can use one id for different tasks. */
+/** The same for the same section. Two format years can use one id for different tasks. */
 export function sectionKey({ id, name }: Section): string {
   return `${id} ${name}`;
 }
 
-/** Every row of a paper, done or not. */
-export function sectionsOf(exam: Exam, { year, paper }: Setup): readonly Section[] {
-  const published = publishedSections(exam, year);
-  const rows = paper.questions ? withQuestions(paper.questions, published) : published;
-  if (!paper.freeResponsePoints) return rows;
-  const { sections, fullWorth } = commonUnits(ofKind('fr', rows));
+function withOneTotal(points: number, sections: readonly Section[]): Section[] {
+  const tasks = commonUnits(ofKind('fr', sections));
   return [
-    ...ofKind('mc', rows),
-    freeResponse(TOTAL_ID, 'Free response', paper.freeResponsePoints, [
-      worthOf(sections),
-      fullWorth
-    ])
+    ...ofKind('mc', sections),
+    freeResponse(TOTAL_ID, 'Free response', points, [worthOf(tasks.sections), tasks.fullWorth])
   ];
+}
+
+/** Multiple choice is worth `part` of `whole`. The tasks share the rest in their usual proportions. */
+function reweighted(part: number, whole: number, sections: readonly Section[]): Section[] {
+  const tasks = commonUnits(ofKind('fr', sections));
+  return sections.map((section) => {
+    const [top, bottom] = section.exactWeight;
+    const exactWeight =
+      section.kind === 'mc'
+        ? reduced(part, whole)
+        : reduced(top * tasks.fullWorth * (whole - part), bottom * worthOf(tasks.sections) * whole);
+    return { ...section, exactWeight, weight: exactWeight[0] / exactWeight[1] };
+  });
+}
+
+function sectionsOf(exam: Exam, setup: Setup): readonly Section[] {
+  const { year, questions, freeResponsePoints, worksheet } = setup;
+  let sections = publishedSections(exam, year);
+  if (questions) sections = withQuestions(questions, sections);
+  if (freeResponsePoints) sections = withOneTotal(freeResponsePoints, sections);
+  return worksheet?.multipleChoice
+    ? reweighted(worksheet.multipleChoice, worksheet.total, sections)
+    : sections;
 }
 
 function estimatedTable({
@@ -70,7 +85,7 @@ function estimatedTable({
   cutoffRange
 }: Exam): CutoffTable {
   return {
-    top: TENTHS_IN_FULL_MARKS,
+    top: TENTHS_IN_FULL,
     cutoffs: { s2: toTenths(s2), s3: toTenths(s3), s4: toTenths(s4), s5: toTenths(s5) },
     margin: toTenths(closeMargin),
     unit: { name: 'composite point', points: 10 },
@@ -87,24 +102,48 @@ function worksheetTable({ total, cutoffs: [s2, s3, s4, s5] }: Worksheet): Cutoff
   };
 }
 
-function settingsKey({ questions, freeResponsePoints, leftOut, worksheet }: SetupSettings): string {
-  return [questions, freeResponsePoints, leftOut, worksheet?.total, worksheet?.cutoffs].join(' ');
+/** The same for the same setup. */
+export function setupKey({ year, questions, freeResponsePoints, worksheet: sheet }: Setup): string {
+  return [
+    year,
+    questions,
+    freeResponsePoints,
+    sheet?.total,
+    sheet?.multipleChoice,
+    sheet?.cutoffs
+  ].join(' ');
 }
 
 const knownFormats = new Map<string, Format>();
 
-/** The same paper always gives the same object, so formats can be compared by identity. */
-export function formatOf(exam: Exam, setup: Setup = DEFAULT_SETUP): Format {
-  const key = `${exam.id} ${setup.year} ${settingsKey(setup.paper)}`;
+function skipping({ sections, table }: Format, ids: readonly string[]): Format {
+  return {
+    sections: sections.filter(({ id }) => !ids.includes(id)),
+    skipped: sections.filter(({ id }) => ids.includes(id)),
+    table
+  };
+}
+
+/**
+ * The same arguments give the same object, so formats can be compared by identity. A setup's
+ * sections are the same objects whichever are skipped.
+ */
+export function formatOf(
+  exam: Exam,
+  setup: Setup = DEFAULT_SETUP,
+  skippedIds: readonly string[] = []
+): Format {
+  const key = `${exam.id} ${setupKey(setup)} ${skippedIds}`;
   let format = knownFormats.get(key);
   if (!format) {
-    const { leftOut = [], worksheet } = setup.paper;
-    const rows = sectionsOf(exam, setup);
-    format = {
-      sections: rows.filter(({ id }) => !leftOut.includes(id)),
-      leftOut: rows.filter(({ id }) => leftOut.includes(id)),
-      table: worksheet ? worksheetTable(worksheet) : estimatedTable(exam)
-    };
+    format =
+      skippedIds.length > 0
+        ? skipping(formatOf(exam, setup), skippedIds)
+        : {
+            sections: sectionsOf(exam, setup),
+            skipped: [],
+            table: setup.worksheet ? worksheetTable(setup.worksheet) : estimatedTable(exam)
+          };
     knownFormats.set(key, format);
   }
   return format;

@@ -1,14 +1,7 @@
-import type { Exam, Format, FormatYear, Section, Setup } from '../../data/types';
-import { formatOf, ofKind, publishedCount, TOTAL_ID } from './format';
+import { DEFAULT_YEAR } from '../../data/builders';
+import type { Exam, FormatYear, Setup, SetupSettings, Worksheet } from '../../data/types';
 import { countText, dotted } from '../wording';
-
-export const KIND_NAMES: Record<Section['kind'], string> = {
-  mc: 'Multiple choice',
-  fr: 'Free response'
-};
-
-export const WHOLE_EXAM = 'Whole exam';
-export const REST_ASSUMED = 'If the rest goes as well';
+import { publishedCount } from './format';
 
 export function yearText(year: string): string {
   return year === '2026-27' ? 'May 2027' : year.replace('-', '–');
@@ -18,44 +11,27 @@ export function yearChoiceText(exam: Exam, year: FormatYear): string {
   return `${yearText(year)}\n${countText(publishedCount(exam, year, 'mc'), 'question')}`;
 }
 
-export function partsText({ sections, leftOut }: Format): string {
-  const [first, second] = sections;
-  if (!first || leftOut.length === 0) return WHOLE_EXAM;
-  const isOneKind = ofKind(first.kind, sections).length === sections.length;
-  if (isOneKind && ofKind(first.kind, leftOut).length === 0)
-    return `${KIND_NAMES[first.kind]} only`;
-  return second
-    ? `${sections.length} of ${sections.length + leftOut.length} sections`
-    : `${first.name} only`;
+export function worksheetText({ total, multipleChoice, cutoffs }: Worksheet): string {
+  const weighting = multipleChoice ? ` (${multipleChoice} for multiple choice)` : '';
+  const scores = cutoffs.map((cutoff, index) => `a ${index + 2} from ${cutoff}`);
+  return `${total} worksheet points${weighting}: ${scores.join(', ')}`;
 }
 
-function questionsText({ paper: { questions, leftOut } }: Setup): string | false {
-  return questions !== undefined && !leftOut?.includes('mc') && countText(questions, 'question');
-}
-
-/** The settings other than the parts done, where they differ from the default and apply. */
-export function settingsText(setup: Setup): string {
-  const { freeResponsePoints, leftOut, worksheet } = setup.paper;
+/** Every number of the settings. */
+export function settingsText({ questions, freeResponsePoints, worksheet }: SetupSettings): string {
   return dotted(
-    questionsText(setup),
-    freeResponsePoints !== undefined &&
-      !leftOut?.includes(TOTAL_ID) &&
-      countText(freeResponsePoints, 'free-response point'),
-    worksheet && 'Worksheet cutoffs'
+    questions !== undefined && countText(questions, 'question'),
+    freeResponsePoints !== undefined && `One total of ${freeResponsePoints}`,
+    worksheet && worksheetText(worksheet)
   );
 }
 
-export function setupText(exam: Exam, setup: Setup): string {
-  return dotted(partsText(formatOf(exam, setup)), settingsText(setup));
-}
-
-/** For the title bar's one line. One total shows in its own row. */
-export function briefSetupText(exam: Exam, setup: Setup): string {
-  const { leftOut, questions, worksheet } = setup.paper;
-  const isCrowded = !leftOut && questions && worksheet;
+/** What is set, in a few words. Empty for the default setup. */
+export function setupText({ year, questions, freeResponsePoints, worksheet }: Setup): string {
   return dotted(
-    !isCrowded && partsText(formatOf(exam, setup)),
-    questionsText(setup),
+    year !== DEFAULT_YEAR && `${yearText(year)} format`,
+    settingsText({ questions }),
+    freeResponsePoints !== undefined && 'One total',
     worksheet && 'Worksheet'
   );
 }

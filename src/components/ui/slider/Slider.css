@@ -21,6 +21,10 @@
   -webkit-tap-highlight-color: transparent;
 }
 
+.muted {
+  --accent: var(--outline);
+}
+
 /* The thumb's border is the track, filled to its left, so a step changes no style. */
 .slider::-webkit-slider-thumb {
   appearance: none;

@@ -9,8 +9,17 @@ import type { SliderProps } from './types';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export function Slider({ name, live, max, inWords, testID, onChange }: SliderProps): ReactNode {
-  const value = useLive(live);
+export function Slider({
+  name,
+  live,
+  isMuted,
+  max,
+  inWords,
+  testID,
+  onChange
+}: SliderProps): ReactNode {
+  const entered = useLive(live);
+  const value = entered ?? 0;
   const palette = usePalette();
   const touch = useRef<SliderTouch>(undefined);
   const [redraws, setRedraws] = useState(0);
@@ -20,11 +29,11 @@ export function Slider({ name, live, max, inWords, testID, onChange }: SliderPro
   const abandon = (): void => {
     if (!touch.current) return;
     touch.current.intent = 'scrolling';
-    if (value !== touch.current.valueBefore) onChange(touch.current.valueBefore);
+    if (entered !== touch.current.valueBefore) onChange(touch.current.valueBefore);
   };
   const scrollGuard = Platform.OS === 'ios' && {
     onTouchStart: ({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent) => {
-      touch.current = { x, y, valueBefore: value, intent: 'resting' };
+      touch.current = { x, y, valueBefore: entered, intent: 'resting' };
     },
     onTouchMove: ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
       if (!touch.current) return;
@@ -63,11 +72,11 @@ export function Slider({ name, live, max, inWords, testID, onChange }: SliderPro
         onValueChange={(reached) => isAbandoned() || onChange(reached)}
         onSlidingComplete={(reached) => {
           if (!isAbandoned()) onChange(reached);
-          else if (reached !== touch.current?.valueBefore) setRedraws(redraws + 1);
+          else if (reached !== (touch.current?.valueBefore ?? 0)) setRedraws(redraws + 1);
         }}
         minimumTrackTintColor={palette.accent}
         maximumTrackTintColor={palette.track}
-        thumbTintColor={palette.accent}
+        thumbTintColor={isMuted ? palette.outline : palette.accent}
         thumbSize={size.thumb}
         style={Platform.OS === 'android' && styles.stretched}
       />

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useWriting } from '../useLive.web';
 import { listenToSlider } from './sliderGestures';
 import type { SliderProps } from './types';
@@ -8,17 +8,25 @@ import './Slider.css';
  * The browser's own slider, as phones get the system's. The slider library's web build is an
  * imitation with no keys, which takes a scroll for a drag.
  */
-export function Slider({ name, live, max, inWords, testID, onChange }: SliderProps): ReactNode {
+export function Slider({
+  name,
+  live,
+  isMuted,
+  max,
+  inWords,
+  testID,
+  onChange
+}: SliderProps): ReactNode {
   const input = useRef<HTMLInputElement>(null);
   const getValue = useEffectEvent(live.get);
   const report = useEffectEvent(onChange);
-  useEffect(() => {
+  useLayoutEffect(() => {
     const listening = new AbortController();
     if (input.current)
       listenToSlider(input.current, { getValue, onChange: report, signal: listening.signal });
     return () => listening.abort();
   }, []);
-  useWriting(live, (value) => {
+  useWriting(live, (value = 0) => {
     if (!input.current) return;
     input.current.valueAsNumber = value;
     input.current.setAttribute('aria-valuenow', `${value}`);
@@ -29,7 +37,7 @@ export function Slider({ name, live, max, inWords, testID, onChange }: SliderPro
       <input
         ref={input}
         type='range'
-        className='slider'
+        className={isMuted ? 'slider muted' : 'slider'}
         data-testid={testID}
         min={0}
         max={max}

@@ -2,8 +2,8 @@ import { size } from '../../../theme/tokens';
 import { intentAt, type SliderTouch } from './touchIntent';
 
 type Gestures = {
-  getValue: () => number;
-  onChange: (value: number) => void;
+  getValue: () => number | undefined;
+  onChange: (value: number | undefined) => void;
   signal: AbortSignal;
 };
 
@@ -52,7 +52,7 @@ export function listenToSlider(
     on(type, () => (touch = undefined));
 
   on('input', () => {
-    if (touch) input.value = `${getValue()}`;
+    if (touch) input.value = `${getValue() ?? 0}`;
     else onChange(input.valueAsNumber);
   });
   // Home at 0 fires no input event, yet it sets the row again.

@@ -4,7 +4,7 @@ const SLOP = 8;
 export type SliderTouch = {
   x: number;
   y: number;
-  valueBefore: number;
+  valueBefore: number | undefined;
   intent: 'resting' | 'dragging' | 'scrolling';
 };
 
