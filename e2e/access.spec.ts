@@ -76,7 +76,7 @@ test('a change of score and a toast are each announced once', async ({ app, page
   expect(await page.evaluate(() => window.announced.filter(Boolean))).toEqual([
     '1 or 2',
     '2',
-    'Saved 2 (40%) · Free response counted as 0Leave it out'
+    'Saved 2 (40%) · 5 blank rows counted as 0Skip them'
   ]);
 });
 
@@ -97,7 +97,8 @@ test('Tab reaches each control of the Calculator with a visible ring, and none o
   const row = (id) => ['value', 'decrease', 'slider', 'increase'].map((part) => `${part}-${id}`);
   expect(stops).toEqual([
     'paper',
-    ...row('mc'),
+    'skip-blanks',
+    ...row('mc').toSpliced(1, 0, 'out-of-mc'),
     ...row('create'),
     'label',
     'date',

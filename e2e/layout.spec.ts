@@ -61,7 +61,7 @@ for (const [size, width, height] of SIZES) {
         await app.id('goal-5').tap();
         await expect(app.id('goal-5')).toHaveAttribute('aria-pressed', 'true');
         await expect.poll(() => layoutFaults(page), id).toEqual([]);
-        for (const otherRoute of ['Fewest points', 'Spread it out']) {
+        for (const otherRoute of ['Fewest points', 'Easier targets']) {
           expect(await page.evaluate(sweepSliders), id).toEqual({ layouts: 1, spills: 0 });
           await page.evaluate(zeroSliders);
           await app.id('plan-route').tap();
@@ -92,8 +92,7 @@ for (const [size, width, height] of SIZES) {
       await page.clock.runFor(9000);
       await expectSteady();
       await expect(app.id('update')).toBeVisible();
-      await app.tap('paper', 'did-frq2', 'paper-done', 'goal-5');
-      await page.evaluate(zeroSliders);
+      await app.tap('reset', 'increase-mc', 'skip-blanks', 'goal-5');
       await expectSteady();
     });
 

@@ -2,8 +2,8 @@ import { EXAMS } from '../src/data/catalog';
 import { savedTest } from '../testing/examples';
 import { expect, test } from './support/app';
 
-const PAPER = [38, 2, 2, 2, 4, 3];
-const SPREAD_OUT = [
+const RESULTS = [38, 2, 2, 2, 4, 3];
+const EASIER_TARGETS = [
   '+2 more points on the DBQ 4 → 6',
   '+7 more correct on Multiple choice 38 → 45',
   '+2 more points on the Long essay 3 → 5'
@@ -11,23 +11,23 @@ const SPREAD_OUT = [
 
 test('the balanced route is one tap away, and is remembered', async ({ app }) => {
   await app.open('/calculator/us-history');
-  await app.typeIn(...PAPER);
+  await app.typeIn(...RESULTS);
   await app.id('goal-5').tap();
   await expect(app.id('plan-line')).toHaveText([/DBQ 4 → 7/, /Long essay 3 → 6/]);
-  await app.button('Spread it out').tap();
-  await expect(app.id('plan-line')).toHaveText(SPREAD_OUT);
+  await app.button('Easier targets').tap();
+  await expect(app.id('plan-line')).toHaveText(EASIER_TARGETS);
 
   await app.open('/calculator/calculus-ab');
   await app.typeIn(22, 4, 3, 4, 1, 3, 0);
   await expect(app.id('plan-line').last()).toHaveText('+10 more points across 5 other tasks');
-  await expect(app.page.locator('[data-testid^=gain-]')).toHaveText([
-    '+3',
-    '+1',
-    '+2',
-    '+1',
-    '+4',
-    '+2',
-    '+4'
+  await expect(app.page.locator('[data-testid^=target-]')).toHaveText([
+    'to 25',
+    'to 5',
+    'to 5',
+    'to 5',
+    'to 5',
+    'to 5',
+    'to 4'
   ]);
   await expect(app.id('plan-route')).toHaveText('Fewest points');
 });
@@ -35,13 +35,15 @@ test('the balanced route is one tap away, and is remembered', async ({ app }) =>
 test("Test Detail and Home give a saved test's plan for the present goal and route", async ({
   app
 }) => {
-  await app.open('/', { tests: [savedTest('us-history', PAPER)] });
+  await app.open('/', { tests: [savedTest('us-history', RESULTS)] });
   await expect(app.id('next-step-us-history')).toHaveText("You're on track for a 4");
   await app.tap('used-us-history', 'test-row', 'goal-5', 'plan-route');
-  await expect(app.id('plan-line')).toHaveText(SPREAD_OUT);
-  await expect(app.id('result-dbq')).toHaveText('DBQ Aim for 64 / 7');
+  await expect(app.id('plan-line')).toHaveText(EASIER_TARGETS);
+  await expect(app.id('result-dbq')).toHaveText('DBQ to 64 / 7');
   await app.goHome();
-  await expect(app.id('next-step-us-history')).toHaveText('+2 more points on the DBQ');
+  await expect(app.id('next-step-us-history')).toHaveText(
+    'For a 5: +2 more points on the DBQ, and more'
+  );
 });
 
 test('"New practice test" stays in view with every exam used', async ({ app, page }) => {
@@ -54,11 +56,11 @@ test('"New practice test" stays in view with every exam used', async ({ app, pag
 test('from ten tests on, a label picks one student for the summary, chart, trends and list', async ({
   app
 }) => {
-  const paper = (label, dbq) =>
+  const labelled = (label, dbq) =>
     savedTest('us-history', [30, 2, 2, 2, dbq, 3], '2027-01-04', { label });
   const tests = [
-    ...[3, 4, 5].map((dbq) => paper('Zoë', dbq)),
-    ...Array.from({ length: 7 }, () => paper('Max', 7))
+    ...[3, 4, 5].map((dbq) => labelled('Zoë', dbq)),
+    ...Array.from({ length: 7 }, () => labelled('Max', 7))
   ];
   await app.open('/progress', { tests: tests.slice(1) });
   await expect(app.id('label-filter')).toBeHidden();

@@ -51,7 +51,7 @@ test('a translated page follows the sliders, and saves and edits', async ({ app,
     await app.expectScore(score, composite);
   }
   await app.save();
-  await app.button('Leave it out').tap();
+  await app.button('Skip them').tap();
   await app.goHome();
   await app.tap('used-us-history', 'goal-5');
   await app.id('test-row').first().tap();

@@ -107,7 +107,7 @@ for (const [name, start] of Object.entries({ WebKit: startWebKit, Firefox: start
       );
     });
 
-    test('the sheet sets the paper', async () => {
+    test('the sheet sets the counts', async () => {
       await browser.open(`${origin}/calculator/physics-1`);
       await click('paper', 'one-total', 'question-count');
       await browser.type('50\n45\n');

@@ -76,7 +76,7 @@ export class App {
     for (const testID of testIDs) await this.id(testID).tap();
   }
 
-  /** Types a paper from the first row on, with Next after each entry. */
+  /** Types a test from the first row on, with Next after each entry. */
   async typeIn(...entries) {
     await this.fields().first().tap();
     await this.page.keyboard.type(`${entries.join('\n')}\n`);

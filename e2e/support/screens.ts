@@ -37,6 +37,7 @@ const SCREENS = [
   { name: 'Settings', path: '/settings' },
   { name: 'the confirm dialog', path: '/settings', taps: ['delete-all'] },
   { name: 'an untouched Calculator', path: '/calculator/statistics' },
+  { name: 'skipped blanks', path: '/calculator/us-history', taps: ['increase-dbq', 'skip-blanks'] },
   { name: 'the month grid', path: '/calculator/biology', taps: ['date'] },
   {
     name: 'the question on leaving Edit',
@@ -47,11 +48,11 @@ const SCREENS = [
   { name: 'Progress with its filter', path: '/progress' },
   { name: 'a part', path: `/test/${part.id}` },
   { name: 'a test with zeros', path: `/test/${zeros.id}` },
-  { name: 'the paper sheet', path: '/calculator/calculus-bc', taps: ['paper'] },
+  { name: 'the setup sheet', path: '/calculator/calculus-bc', taps: ['paper'] },
   {
     name: 'its messages',
     path: '/calculator/chemistry',
-    taps: ['paper', 'one-total', 'worksheet', 'did-mc', 'did-fr', 'paper-done']
+    taps: ['paper', 'one-total', 'worksheet', 'paper-done']
   }
 ];
 

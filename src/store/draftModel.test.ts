@@ -47,6 +47,8 @@ function recordOf(examId, screen) {
   return { raw, paper, formatYear: year, label: screen.label, ...predict(format, raw) };
 }
 
+const gistOf = (examId, screen) => JSON.stringify(recordOf(examId, screen));
+
 const change = (visit, changes) => void (visit.screen = { ...visit.screen, ...changes });
 
 /** A screen that opened from a record, or afresh. */
@@ -64,12 +66,14 @@ async function write(visit, way) {
   const isEdit = visit.outside !== undefined;
   const offer = visit.calculator.offer();
   const isUpdate = isEdit || (way === 'update' && offer !== 'save');
+  const isSaved =
+    !isEdit &&
+    visit.tied !== undefined &&
+    gistOf(visit.examId, visit.screen) === gistOf(visit.examId, visit.records[visit.tied]);
   const hasResults = valuesIn(visit.examId, visit.screen).some(Boolean);
-  expect(await visit.calculator[isUpdate ? 'update' : 'save']()).toBe(
-    hasResults && offer !== 'saved'
-  );
+  expect(await visit.calculator[isUpdate ? 'update' : 'save']()).toBe(hasResults && !isSaved);
   expect(sections()).toEqual(sectionsIn(visit.examId, visit.screen.setup));
-  if (!hasResults || offer === 'saved') return;
+  if (!hasResults || isSaved) return;
   if (!isUpdate) visit.tied = visit.records.length;
   const [place, before] = [visit.tied, visit.records[visit.tied]];
   visit.records[place] = { ...visit.screen, takenOn: before?.takenOn ?? dayOf(now) };
@@ -191,7 +195,8 @@ test.each(['statistics', 'calculus-ab', 'us-history', 'cs-principles'])(
           await MOVES[move.name](visit, move);
           expectAgreement(visit);
         }
-      })
+      }),
+      { numRuns: 60 }
     );
   }
 );

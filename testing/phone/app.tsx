@@ -25,7 +25,7 @@ beforeEach(() => {
 
 /** The system slider and the drawings are hidden from screen readers, which get words instead. */
 export const control = (testID) =>
-  screen.getByTestId(testID, { includeHiddenElements: /^(slider|scale|gain)-/.test(testID) });
+  screen.getByTestId(testID, { includeHiddenElements: /^(slider|scale|target)-/.test(testID) });
 export const isShown = (testID) => screen.queryByTestId(testID) !== null;
 export const inScroll = (testID) => within(control('rows')).queryByTestId(testID) !== null;
 export const styleOf = (element) => StyleSheet.flatten(element.props.style);

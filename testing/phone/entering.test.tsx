@@ -49,7 +49,7 @@ test('slider, steppers and number agree, after Reset too', async () => {
   release(4);
   expect(readings()).toEqual([4, '4']);
   await tap('reset');
-  expect(readings()).toEqual([0, '0']);
+  expect(readings()).toEqual([0, '']);
 });
 
 test('a drag keeps its value when the finger strays', () => {
@@ -136,7 +136,7 @@ test('each change of score and each toast is announced once, after what is being
       'Predicted score 2',
       "Couldn't save, try again",
       "Couldn't save, try again",
-      'Saved 2 (43.6%)'
+      'Saved 2 (43.6%) · 4 blank rows counted as 0. Skip them button available'
     ].map((words) => [words, { queue: true }])
   );
   // Android would speak a live region as well.
@@ -169,6 +169,13 @@ test('Save leads to a slip, and the next Save accepts it', async () => {
   expect([focus(), storage.parsed('tests')]).toEqual([['value-leq', '6'], null]);
   await tap('save');
   expect(storage.parsed('tests')).toMatchObject([{ raw: { leq: 6 } }]);
+});
+
+test('a tap on the label after Save selects it', async () => {
+  await type({ 'value-mc': '30', label: 'Ana' });
+  await tap('save');
+  await type({ label: 'Ben' });
+  expect(control('label')).toHaveDisplayValue('Ben');
 });
 
 if (isAndroid) {

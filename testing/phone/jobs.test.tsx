@@ -50,7 +50,9 @@ test('pick, slide, plan, save, correct, look back, edit and delete', async () =>
   await tap('close');
   await tab('Home');
   expect(control('latest-test')).toHaveTextContent(/US History · AB.*3 or 4.*57.6%Jan 4, 2027/);
-  expect(control('next-step-us-history')).toHaveTextContent('+3 more points on the DBQ');
+  expect(control('next-step-us-history')).toHaveTextContent(
+    'For a 5: +3 more points on the DBQ, and more'
+  );
   await tap('used-us-history');
   expect(control('chart')).toHaveAccessibleName(/^Chart of 1 test/);
   await tap('test-row', 'edit');
@@ -67,15 +69,15 @@ test('the balanced route, in the Calculator and on Test Detail', async () => {
   await openCalculator();
   await slideIn({ mc: 38, saq1: 2, saq2: 2, saq3: 2, dbq: 4, leq: 3 });
   await tap('goal-5', 'plan-route', 'save');
-  expect(control('gain-mc')).toHaveTextContent('+7');
+  expect(control('target-mc')).toHaveTextContent('to 45');
   await tap('close');
   await tab('Home');
   await tap('latest-test');
   expect(planLines()[1]).toHaveTextContent('+7 more correct on Multiple choice 38 → 45');
-  expect(control('result-dbq')).toHaveTextContent(/Aim for 6/);
+  expect(control('result-dbq')).toHaveTextContent(/to 6/);
 });
 
-test('the sheet sets the parts, the counts and a worksheet, and refuses a bad entry', async () => {
+test('the sheet sets the counts and a worksheet, and refuses a bad entry', async () => {
   await openCalculator('calculus-ab');
   await tap('format-2026-27', 'paper', 'one-total', 'worksheet');
   expect(control('worksheet')).toBeChecked();
@@ -96,13 +98,21 @@ test('the sheet sets the parts, the counts and a worksheet, and refuses a bad en
   expect(control('predicted-score')).toHaveTextContent('4');
   expect(control('slider-fr').props.maximumValue).toBe(54);
 
-  await tap('paper');
-  await press(screen.getByText('Multiple choice only'));
-  await tap('paper-done');
-  expect(planLines()[0]).toHaveTextContent('For a 4, you need 49% of the rest');
+  await type({ 'value-fr': '' });
+  await tap('skip-blanks');
+  expect(planLines()[0]).toHaveTextContent('For a 4, you need 26 of 54 on Free response');
 });
 
-test('the toast offers to leave zeros out, and to undo a Reset', async () => {
+test('one essay is pick, slide, skip and Save', async () => {
+  await openCalculator();
+  await slideIn({ dbq: 5 });
+  expect(control('blanks')).toHaveTextContent('5 blank rows count as 0Skip them → 4');
+  await tap('skip-blanks', 'save');
+  expect(control('value-mc').props.placeholder).toBe('–');
+  expect(storage.parsed('tests')).toMatchObject([{ raw: { dbq: 5 }, composite: 71.4 }]);
+});
+
+test('the toast offers to skip blanks, and to undo a Reset', async () => {
   await openCalculator();
   slide('mc', 44);
   await tap('reset', 'toast-offer', 'save', 'toast-offer');

@@ -62,6 +62,8 @@ describe.each([
     look('dated, with no result');
     await slideIn({ mc: 26 });
     await lookBothWays('ready');
+    await tap('skip-blanks');
+    look('with blanks skipped');
     storage.writeFaults = [true];
     await tap('save');
     look('failed');

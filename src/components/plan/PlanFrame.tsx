@@ -37,8 +37,9 @@ type Props = { hasRoutes: boolean; children: ReactNode };
 export function PlanFrame({ hasRoutes, children }: Props): ReactNode {
   const { isNarrow, hasLargeText } = useRoom();
   const planRoute = usePlanRoute() === 'fewest' ? 'balanced' : 'fewest';
+  const isBelow = isNarrow || hasLargeText;
   return (
-    <View>
+    <View style={isBelow && !hasRoutes && styles.roomBelow}>
       {children}
       {hasRoutes && (
         <Button
@@ -48,7 +49,7 @@ export function PlanFrame({ hasRoutes, children }: Props): ReactNode {
           icon='swap'
           title={ROUTE_NAMES[planRoute]}
           accessibilityHint='Shows another way to reach the goal'
-          style={[styles.route, isNarrow || hasLargeText ? styles.below : styles.beside]}
+          style={[styles.route, isBelow ? styles.below : styles.beside]}
           onPress={() => void changeSettings({ planRoute }).then(reportWrite)}
         />
       )}
@@ -68,5 +69,6 @@ const styles = StyleSheet.create({
   words: { flexShrink: 1 },
   route: { gap: space.xs, paddingHorizontal: space.sm },
   beside: { position: 'absolute', top: 0, right: -space.sm },
+  roomBelow: { paddingBottom: size.touch },
   below: { alignSelf: 'flex-end' }
 });

@@ -1,7 +1,9 @@
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import type { CutoffTable, Score } from '../../data/types';
 import { scoreBands } from '../../lib/score/score';
+import { PALETTES } from '../../theme/palettes';
 import { useTextScale } from '../../theme/textScale';
 import { themedStyles } from '../../theme/theming';
 import { space } from '../../theme/tokens';
@@ -46,6 +48,13 @@ export function ScoreScale({ table, scoreLow, scoreHigh, marker }: Props): React
   );
 }
 
+// The lead card is the same in both themes.
+const POINTER = (
+  <Svg width={12} height={8}>
+    <Path d='M6 0L12 8H0Z' fill={PALETTES.light.onAccent} />
+  </Svg>
+);
+
 type Shift = `${number}%`;
 
 export function markerShift(composite: number): Shift {
@@ -60,7 +69,7 @@ export function ScaleMarker({ ref, shift }: { ref?: Ref<View>; shift: Shift }): 
       testID='scale-marker'
       style={[styles.carriage, { transform: [{ translateX: shift }] }]}
     >
-      <View style={styles.pointer} />
+      {POINTER}
     </View>
   );
 }
@@ -77,13 +86,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.accentDeep
   },
   predicted: { color: palette.accentDeep, backgroundColor: palette.onAccent },
-  carriage: { width: `${CARRIAGE_WIDTH}%`, alignItems: 'center' },
-  pointer: {
-    borderLeftWidth: 6,
-    borderRightWidth: 6,
-    borderBottomWidth: 8,
-    borderLeftColor: 'transparent',
-    borderRightColor: 'transparent',
-    borderBottomColor: palette.onAccent
-  }
+  carriage: { width: `${CARRIAGE_WIDTH}%`, alignItems: 'center' }
 }));
