@@ -66,13 +66,13 @@ test('4. from a composite of 50, following the plan gives a 5', async ({ app }) 
   await expect(app.id('predicted-score')).toHaveText('5');
 });
 
-test('5. full marks are on track for a 5, with no plan lines', async ({ app }) => {
+test('5. perfect results are on track for a 5, with no plan lines', async ({ app }) => {
   await app.open('/calculator/us-history');
   await app.slideIn([55, 3, 3, 3, 7, 6]);
   await app.id('goal-5').tap();
   await expect(app.text("You're on track for a 5")).toBeVisible();
   await expect(app.id('plan-line')).toHaveCount(0);
-  await expect(app.id('next-score')).toBeHidden();
+  await expect(app.id('next-score')).toBeEmpty();
 });
 
 test('6. Save shows a toast, and Home shows the test, after a restart too', async ({

@@ -35,13 +35,13 @@ test('a step redraws no other slider and no hidden tab, and a save no hidden tab
   await app.slideIn([20, 2, 2, 2, 2, 2]);
   await app.id('slider-mc').focus();
 
-  // Only the plan and its badges: the slider, its number and the card's figures are written to.
+  // Only the plan: the slider, its number and the card's figures are written to.
   const step = await redrawsOf(async () => {
     await page.keyboard.press('ArrowRight');
     await page.waitForFunction(() => window.redrawn.includes('plan'));
   });
   await expect(app.id('composite')).toHaveText('40.7%');
-  expect([...new Set(step)].sort()).toEqual(['app', 'plan', 'rows']);
+  expect([...new Set(step)].sort()).toEqual(['plan']);
 
   const jump = await redrawsOf(() => page.keyboard.press('End'));
   expect(jump).toContain('predicted-score');

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
-import { blanksSwitchText, blanksText } from '../../lib/draft/draftWording';
-import { useTextScale } from '../../theme/textScale';
+import { BLANKS_INVITATION, blanksSwitchText, blanksText } from '../../lib/draft/draftWording';
 import { themedStyles } from '../../theme/theming';
-import { corner, size, space, typeScale } from '../../theme/tokens';
+import { corner, size, space } from '../../theme/tokens';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
+import { useTextRoom } from '../ui/useTextRoom';
+
+const LONGEST = { words: '7 blank rows count as 0', offer: 'Skip them → 3 or 4' };
 
 type Props = {
   /** Standing by itself, and not as the foot of the score card. */
@@ -20,10 +22,11 @@ export function BlanksStrip({ isLoose, isStacked }: Props): ReactNode {
   const store = useDraftStore();
   const words = useDraft(blanksText);
   const offer = useDraft(blanksSwitchText);
-  // Room for two lines and the button, so that no row moves as they come and go.
-  const lines = 2 * typeScale.sm.lineHeight * useTextScale();
-  const button = Math.max(size.smallTouch, lines / 2);
-  const minHeight = Math.ceil(lines + (isStacked ? button + space.md : space.xs / 2));
+  const roomFor = useTextRoom(2 * space.xxl);
+  const offerRoom = Math.max(size.smallTouch, roomFor({ words: LONGEST.offer }));
+  const minHeight = isStacked
+    ? Math.max(roomFor(LONGEST) + offerRoom, roomFor({ words: BLANKS_INVITATION })) + space.md
+    : 2 * roomFor(LONGEST) + space.xs / 2;
   return (
     <View
       testID='blanks'

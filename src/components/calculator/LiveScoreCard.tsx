@@ -19,8 +19,7 @@ import {
   REST_ASSUMED,
   scoreText
 } from '../../lib/wording';
-import { useTextScale } from '../../theme/textScale';
-import { typeScale } from '../../theme/tokens';
+import { space, typeScale } from '../../theme/tokens';
 import { FootedCard, LeadCard } from '../score/LeadCard';
 import { ScoreHeadline } from '../score/ScoreHeadline';
 import { ScoreNumerals } from '../score/ScoreNumerals';
@@ -28,6 +27,7 @@ import { markerShift, ScaleMarker, ScoreScale } from '../score/ScoreScale';
 import { Announced } from '../ui/Announced';
 import { Text } from '../ui/Text';
 import { useLive } from '../ui/useLive';
+import { useTextRoom } from '../ui/useTextRoom';
 import { BlanksStrip } from './BlanksStrip';
 
 type Reading = Prediction & { closeCall: string; nextScore: string };
@@ -126,7 +126,9 @@ export function LiveScoreCard({ table, room }: { table: CutoffTable; room: Room 
 
 /** What a minimal score card has no room for. It scrolls with the rows. */
 export function LiveOutlookCard({ table }: { table: CutoffTable }): ReactNode {
-  const minHeight = 4 * typeScale.sm.lineHeight * useTextScale();
+  const roomFor = useTextRoom(2 * (space.lg + space.md));
+  const longest = [REST_ASSUMED, nextScoreText(table, 2), closeCallText(table, table.cutoffs.s4)];
+  const minHeight = longest.reduce((sum, words) => sum + roomFor({ words }), 0);
   return (
     <LeadCard isCompact>
       <LiveScale table={table} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Section } from '../../data/types';
 import { useDraftPlan } from '../../hooks/useDraftPlan';
 import { targetOn } from '../../lib/plan/planLines';
@@ -9,7 +9,7 @@ import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 
 /** At normal text size. */
-const BADGE_WIDTH = { word: 30, digit: 8 };
+const BADGE_WIDTH = { word: 26, digit: 8 };
 
 type Props = { section: Section; isSkipped: boolean; isNarrow: boolean };
 
@@ -23,22 +23,29 @@ export function SectionName({ section, isSkipped, isNarrow }: Props): ReactNode 
       <Text
         variant='strong'
         tone={isSkipped ? 'inkMuted' : 'ink'}
-        style={isNarrow ? styles.ownLine : styles.name}
+        style={
+          isNarrow
+            ? styles.ownLine
+            : [styles.name, { marginRight: space.sm + (target ? 0 : width) }]
+        }
       >
         {section.name}
       </Text>
       {/* The plan says the same in words. */}
-      <View aria-hidden style={[styles.slot, { minWidth: width }]}>
-        {target !== undefined && (
-          <Pill small testID={`target-${section.id}`}>{`to ${target}`}</Pill>
-        )}
-      </View>
+      {target ? (
+        <Pill
+          small
+          aria-hidden
+          testID={`target-${section.id}`}
+          style={[styles.badge, { width }]}
+        >{`to ${target}`}</Pill>
+      ) : null}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { flexShrink: 1, marginRight: space.sm },
+  name: { flexShrink: 1 },
   ownLine: { width: '100%' },
-  slot: { flexGrow: 1, alignItems: 'flex-start' }
+  badge: { paddingHorizontal: 0, textAlign: 'center' }
 });

@@ -25,7 +25,7 @@ export function ValueField({ section, fields, isSkipped }: Props): ReactNode {
     height: Math.max(size.smallTouch, typeScale.md.lineHeight * scale + space.xs)
   };
   return (
-    <View style={frame}>
+    <View style={[styles.place, frame]}>
       <NumberField
         ref={fields.refFor(section.id)}
         testID={`value-${section.id}`}
@@ -45,6 +45,7 @@ export function ValueField({ section, fields, isSkipped }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
+  place: { marginLeft: 'auto' },
   value: {
     ...typeface.semibold,
     fontVariant: ['tabular-nums'],

@@ -55,7 +55,7 @@ export function Button({
         {title}
       </Text>
       {note ? (
-        <Text id={noteId} variant='caption' tone={TONES[shown]} style={styles.note}>
+        <Text aria-hidden id={noteId} variant='caption' tone={TONES[shown]} style={styles.note}>
           {note}
         </Text>
       ) : null}

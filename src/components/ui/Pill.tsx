@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
+import type { TextProps } from 'react-native';
 import { themedStyles } from '../../theme/theming';
 import { corner, space } from '../../theme/tokens';
 import { Text } from './Text';
 
-type Props = { children: string; small?: boolean; testID?: string };
+type Props = TextProps & { children: string; small?: boolean };
 
-export function Pill({ children, small, testID }: Props): ReactNode {
+export function Pill({ children, small, style, ...rest }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Text
-      testID={testID}
+      {...rest}
       variant={small ? 'captionStrong' : 'smallStrong'}
       tone='accentInk'
-      style={[styles.pill, small && styles.small]}
+      style={[styles.pill, small && styles.small, style]}
     >
       {children}
     </Text>

@@ -5,13 +5,15 @@ import { blanksOf, resultsIf, resultsOf, type Draft } from './draft';
 import { shownAt, slipOf } from './entering';
 import { droppedSections } from './saveRules';
 
+export const BLANKS_INVITATION = 'Only did a part? Rows may stay blank';
+
 export function skipText(count: number): string {
   return count === 1 ? 'Skip it' : 'Skip them';
 }
 
 export function blanksText(draft: Draft): string {
   const { length } = blanksOf(draft);
-  if (resultsOf(draft).isEmpty) return 'Only did a part? Rows may stay blank';
+  if (resultsOf(draft).isEmpty) return BLANKS_INVITATION;
   if (length === 0) return 'This test is complete';
   const fate = draft.skipsBlanks ? 'skipped' : `${length === 1 ? 'counts' : 'count'} as 0`;
   return `${countText(length, 'blank row')} ${fate}`;
