@@ -1,6 +1,4 @@
 import { execSync } from 'node:child_process';
-import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { CLOSE_CALL, expect, test } from './support/app';
 import { startHost } from './support/host';
 
@@ -45,42 +43,4 @@ test('so does a build for a sub-path', async ({ app, page }) => {
   });
   host = await startHost('.expo/sub-path', '/school/scores');
   await expectWorkingOffline({ app, page });
-});
-
-test.describe('a new release', () => {
-  async function releaseAndReturn(page) {
-    const change = (name, from, to) =>
-      writeFileSync(
-        join(host.folder, name),
-        readFileSync(join(host.folder, name), 'utf8').replace(from, to)
-      );
-    change('index.html', '<title>', '<title>New ');
-    change('sw.js', /(?<=url:"index.html",revision:")/, 'new');
-    await page.evaluate(() => {
-      navigator.serviceWorker.addEventListener(
-        'controllerchange',
-        () => (window.hasArrived = true)
-      );
-      document.dispatchEvent(new Event('visibilitychange'));
-    });
-  }
-
-  test.beforeEach(async () => (host = await startHost('dist')));
-
-  test('is taken on return to the app', async ({ app, page }) => {
-    await visit(app, '/');
-    await releaseAndReturn(page);
-    await expect(page).toHaveTitle(/^New/, { timeout: 60_000 });
-  });
-
-  test('waits for an unsaved paper', async ({ app, page }) => {
-    await visit(app, '/calculator/us-history');
-    await app.typeIn(...CLOSE_CALL);
-    await releaseAndReturn(page);
-    await page.waitForFunction(() => window.hasArrived);
-    await page.clock.runFor(5000);
-    await app.save();
-    await expect(page).toHaveTitle(/^New/, { timeout: 60_000 });
-    expect(await app.stored()).toMatchObject([{ composite: 57.6 }]);
-  });
 });

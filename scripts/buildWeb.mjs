@@ -1,7 +1,7 @@
 import { execSync } from 'node:child_process';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { generateSW } from 'workbox-build';
 import './cutFonts.mjs';
+import { writeWorker } from './writeWorker.mjs';
 
 const folder = process.argv[2] ?? 'dist';
 /** "", or a sub-path with a slash before it and none after, however it was typed. */
@@ -38,19 +38,8 @@ const page = (await readFile(`${folder}/index.html`, 'utf8')).replace(
 );
 await writeFile(`${folder}/index.html`, page);
 
-const { count, warnings } = await generateSW({
-  globDirectory: folder,
-  globPatterns: ['**/*.{html,js,css,woff2,png,ico}', 'manifest.json'],
-  swDest: `${folder}/sw.js`,
-  navigateFallback: 'index.html',
-  inlineWorkboxRuntime: true,
-  sourcemap: false,
-  clientsClaim: true,
-  skipWaiting: true,
-  cleanupOutdatedCaches: true
-});
-if (warnings.length > 0) throw new Error(warnings.join('\n'));
-
 // Many static hosts serve this for an unknown path, which makes deep links work on a first visit.
 await writeFile(`${folder}/404.html`, page);
+
+const count = await writeWorker(folder);
 console.log(`The service worker keeps ${count} files for offline use.`);

@@ -1,28 +1,31 @@
 import { hasUnsavedWork } from '../store/drafts';
 import { useToast } from '../store/toast';
 
-const CHECK_MS = 500;
-
-function reloadWhenNothingIsLost(): void {
-  const isBusy =
-    hasUnsavedWork() || useToast.getState().message || document.querySelector('[role=dialog]');
-  if (isBusy) setTimeout(reloadWhenNothingIsLost, CHECK_MS);
-  else location.reload();
+function wouldLoseSomething(): boolean {
+  return Boolean(
+    hasUnsavedWork() || useToast.getState().message || document.querySelector('[role=dialog]')
+  );
 }
 
-/** Keeps the web app for offline use, looks for a new release on each return, and takes it. */
+/**
+ * Keeps the web app for offline use, and looks for a new release on each return. The next start
+ * runs it, and an app that is kept open restarts as it is left.
+ */
 export async function followReleases(): Promise<void> {
   const { serviceWorker } = navigator;
   // On a first visit the worker that takes over is this release's own.
   let hasWorker = serviceWorker.controller !== null;
+  let isOutdated = false;
   serviceWorker.addEventListener('controllerchange', () => {
-    if (hasWorker) reloadWhenNothingIsLost();
+    isOutdated = hasWorker;
     hasWorker = true;
   });
-  await serviceWorker.register(`${process.env.EXPO_BASE_URL ?? ''}/sw.js`);
   document.addEventListener('visibilitychange', () => {
     // Offline, the look fails and the kept release stays.
     if (!document.hidden)
       serviceWorker.ready.then((registration) => registration.update()).catch(() => {});
+    // Never when the worker changes: two servers that disagree would make that a loop.
+    else if (isOutdated && !wouldLoseSomething()) location.reload();
   });
+  await serviceWorker.register(`${process.env.EXPO_BASE_URL ?? ''}/sw.js`);
 }
