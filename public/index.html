@@ -49,6 +49,29 @@
       #root {
         display: flex;
       }
+      #launch {
+        position: absolute;
+        inset: 35% 24px auto;
+        font:
+          16px/20px system-ui,
+          sans-serif;
+        text-align: center;
+      }
+      #launch h1 {
+        font-size: 20px;
+      }
+      #launch button {
+        padding: 16px 32px;
+        border: 0;
+        border-radius: 14px;
+        background: #1f6feb;
+        color: #ffffff;
+        font: inherit;
+        font-weight: 600;
+      }
+      #root:not(:empty) + #launch {
+        display: none;
+      }
     </style>
     <script>
       // The chosen theme, before the app has loaded, so that the page never flashes the other.
@@ -61,5 +84,23 @@
   <body>
     <noscript>Score Predictor needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="launch">
+      <h1>Score Predictor</h1>
+      <div id="launch-failure" role="alert" hidden>
+        <p>The app could not load. Check your connection, or try again in a few minutes.</p>
+        <button onclick="location.reload()">Reload</button>
+      </div>
+    </div>
+    <script>
+      // A script that does not arrive, or that throws, as a page sent in its place does.
+      addEventListener(
+        'error',
+        ({ target }) => {
+          if (target === window || target instanceof HTMLScriptElement)
+            document.getElementById('launch-failure').hidden = false;
+        },
+        true
+      );
+    </script>
   </body>
 </html>
