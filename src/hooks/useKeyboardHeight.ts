@@ -7,7 +7,7 @@ const [SHOW, HIDE] =
     ? (['keyboardWillShow', 'keyboardWillHide'] as const)
     : (['keyboardDidShow', 'keyboardDidHide'] as const);
 
-/** 0 while the keyboard is closed, and always in a browser, whose window shrinks instead. */
+/** 0 while the keyboard is closed, and always in a browser, where the window's height leaves it out. */
 export const useKeyboardHeight = create<number>((set) => {
   Keyboard.addListener(SHOW, ({ endCoordinates }) => set(endCoordinates.height));
   Keyboard.addListener(HIDE, () => set(0));

@@ -1,5 +1,6 @@
 import { loadAllData } from '../store/allData';
 import { useSavedTests } from '../store/savedTests';
+import { fitAboveKeyboard } from './fitAboveKeyboard';
 import { followReleases } from './followReleases';
 
 // A browser withholds these services at a plain-http address, and refuses them where storage is
@@ -7,6 +8,7 @@ import { followReleases } from './followReleases';
 const ignore = (): void => {};
 
 export function joinHost(): void {
+  fitAboveKeyboard();
   // Another window has saved.
   addEventListener('storage', () => void loadAllData());
   // Firefox asks the user, so wait until there is something to keep.

@@ -3,3 +3,10 @@
   outline: 2px solid var(--ink);
   outline-offset: -2px;
 }
+
+/* Sized and moved by fitAboveKeyboard. The transform makes dialogs, which are fixed, follow it. */
+body {
+  position: fixed;
+  inset: 0;
+  transform: translate(0);
+}
