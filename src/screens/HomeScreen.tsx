@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { SafariNotice } from '../components/home/SafariNotice';
 import { StreakRow } from '../components/home/StreakRow';
 import { UsedExams } from '../components/home/UsedExams';
 import { SavedScoreCard } from '../components/score/SavedScoreCard';
@@ -27,6 +28,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     <Screen title='Your scores'>
       <ScreenBody>
         <StorageNotices />
+        <SafariNotice />
         {latest ? (
           <>
             <SavedScoreCard
