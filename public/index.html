@@ -14,24 +14,40 @@
     <link rel="preload" href="/fonts/inter-600.woff2" as="font" type="font/woff2" crossorigin />
     <link rel="preload" href="/fonts/inter-700.woff2" as="font" type="font/woff2" crossorigin />
     <style>
-      /* Optional: a font that comes late is left for the next visit, so that no text jumps. */
+      /* Swap: if a late cut were left out, a name would be part Inter and part not. */
       @font-face {
         font-family: Inter;
         font-weight: 400;
-        font-display: optional;
+        font-display: swap;
         src: url('/fonts/inter-400.woff2');
       }
       @font-face {
         font-family: Inter;
         font-weight: 600;
-        font-display: optional;
+        font-display: swap;
         src: url('/fonts/inter-600.woff2');
       }
       @font-face {
         font-family: Inter;
         font-weight: 700;
-        font-display: optional;
+        font-display: swap;
         src: url('/fonts/inter-700.woff2');
+      }
+      /* For names, fetched when one needs it; scripts/cutFonts.mjs cuts to this range. It leaves
+         out U+AE and U+B7, which the app's own words use. */
+      @font-face {
+        font-family: Inter;
+        font-weight: 400;
+        font-display: swap;
+        src: url('/fonts/inter-400-accents.woff2');
+        unicode-range: U+A1-AD, U+AF-B6, U+B8-17F, U+1A0-1A1, U+1AF-1B0, U+218-21B, U+1EA0-1EF9;
+      }
+      @font-face {
+        font-family: Inter;
+        font-weight: 600;
+        font-display: swap;
+        src: url('/fonts/inter-600-accents.woff2');
+        unicode-range: U+A1-AD, U+AF-B6, U+B8-17F, U+1A0-1A1, U+1AF-1B0, U+218-21B, U+1EA0-1EF9;
       }
       html,
       body,
