@@ -55,7 +55,7 @@ const config: ExpoConfig = {
       'VIBRATE'
     ].map((name) => `android.permission.${name}`)
   },
-  web: { output: 'single', favicon: './assets/splash-icon.png' },
+  web: { output: 'single' },
   experiments: { baseUrl: process.env.BASE_PATH },
   plugins: [
     // An app built with Xcode 27 is stopped at launch unless it adopts scenes.

@@ -9,6 +9,7 @@
     <meta name="theme-color" content="#FFFFFF" />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.json" />
+    <link rel="icon" href="/icon-192.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="preload" href="/fonts/inter-400.woff2" as="font" type="font/woff2" crossorigin />
     <link rel="preload" href="/fonts/inter-600.woff2" as="font" type="font/woff2" crossorigin />

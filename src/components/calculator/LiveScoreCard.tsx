@@ -112,7 +112,9 @@ export function LiveScoreCard({ table, room }: { table: CutoffTable; room: Room 
       {!isMinimal && (
         <>
           <LiveScale table={table} />
-          <LiveWords testID='next-score' words={nextScore} style={line} />
+          <View style={line}>
+            <LiveWords testID='next-score' words={nextScore} />
+          </View>
         </>
       )}
     </>
