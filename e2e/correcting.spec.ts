@@ -13,7 +13,7 @@ test.describe('after Save', () => {
     await expect(app.id('save')).toHaveText('Save new');
     await app.tap('update', 'date', 'day-2027-01-04', 'update');
     await expect(app.id('toast')).toHaveText('Updated 3 or 4 (57.6%) · AB · Jan 4Undo');
-    await expect(app.id('save')).toHaveAccessibleName('Saved');
+    await expect(app.id('save')).toHaveAccessibleName(/^Saved/);
     expect(await app.stored()).toMatchObject([{ label: 'AB', takenOn: '2027-01-04' }]);
   });
 
@@ -42,7 +42,7 @@ test.describe('after Save', () => {
 
   test('+ then − is still saved', async ({ app }) => {
     await app.tap('increase-mc', 'decrease-mc', 'save');
-    await expect(app.id('save')).toHaveAccessibleName('Saved');
+    await expect(app.id('save')).toHaveAccessibleName(/^Saved/);
     await expect(app.id('update')).toBeHidden();
     expect(await app.stored()).toHaveLength(1);
   });
@@ -93,7 +93,7 @@ test('a picked date shows on Save, outlasts Reset, and is gone from a fresh draf
   await app.tap('exam-biology', 'increase-mc', 'date', 'day-2027-01-02');
   await app.save();
   await app.id('reset').tap();
-  await expect(app.id('save')).toHaveAccessibleDescription('Jan 2 Enter a result first');
+  await expect(app.id('save')).toHaveAccessibleName('Save Jan 2 Enter a result first');
   await app.tap('close', 'exam-biology', 'increase-mc');
   await app.save();
   expect(await app.stored()).toMatchObject([{ takenOn: '2027-01-02' }, { takenOn: '2027-01-06' }]);

@@ -16,7 +16,7 @@ test('an untouched Calculator invites a result, and Save is disabled with a hint
   await expect(app.text('Enter your results to see a plan')).toBeVisible();
   await expect(app.id('goal-4')).toHaveAttribute('aria-pressed', 'true');
   await expect(app.id('save')).toBeDisabled();
-  await expect(app.id('save')).toHaveAccessibleDescription('Enter a result first');
+  await expect(app.id('save')).toHaveAccessibleName('Save Enter a result first');
   await app.id('goal-4').tap();
   await expect(app.id('plan-line')).toHaveCount(3);
 });

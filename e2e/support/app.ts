@@ -68,7 +68,7 @@ export class App {
 
   async save() {
     await this.id('save').tap();
-    await expect(this.id('save')).toHaveAccessibleName('Saved');
+    await expect(this.id('save')).toHaveAccessibleName(/^Saved/);
   }
 
   /** Taps each test ID in turn. */

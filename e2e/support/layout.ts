@@ -16,9 +16,13 @@ function findFaults() {
     const { data: name, parentElement: element } = texts.currentNode;
     if (!name.trim() || !isShown(element) || element.closest('svg')) continue;
     const range = document.createRange();
-    range.selectNode(texts.currentNode);
-    for (const box of range.getClientRects())
-      boxes.push({ name, element, box, slack: box.height / 5 });
+    // Word by word, since a space may hang past the end of its line.
+    for (const { 0: word, index } of name.matchAll(/\S+/g)) {
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      for (const box of range.getClientRects())
+        boxes.push({ name, element, box, slack: box.height / 5 });
+    }
   }
   for (const element of root.querySelectorAll('button, input, [role=tab], [role=checkbox]')) {
     if (!isShown(element)) continue;

@@ -1,4 +1,5 @@
 import type { Section } from '../../data/types';
+import { useRoom } from '../../hooks/useRoom';
 import {
   nextStepText,
   planLineText,
@@ -12,6 +13,8 @@ import { useTextRoom } from '../ui/useTextRoom';
 /** Room for the longest plan of these sections, with its heading. */
 export function usePlanHeight(sections: readonly Section[], isOpen: boolean): number {
   const roomFor = useTextRoom(2 * space.lg);
+  // Where a line holds only a few words, their breaks are hard to foresee.
+  const slack = useRoom().isNarrow ? size.touch : 0;
   const plan = wordiestPlan(sections);
   const heights = isOpen
     ? plan.lines.map((line, place) =>
@@ -22,5 +25,5 @@ export function usePlanHeight(sections: readonly Section[], isOpen: boolean): nu
         })
       )
     : [roomFor({ words: nextStepText(plan) })];
-  return heights.reduce((sum, height) => sum + PLAN_LINE_GAP + height, size.touch);
+  return heights.reduce((sum, height) => sum + PLAN_LINE_GAP + height, size.touch + slack);
 }

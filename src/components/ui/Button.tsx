@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { IconName } from '../../theme/icons';
 import { themedStyles } from '../../theme/theming';
 import { corner, size, space, typeScale } from '../../theme/tokens';
@@ -38,11 +38,9 @@ export function Button({
 }: Props): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  const noteId = useId();
   const shown = rest.disabled ? 'disabled' : look;
   return (
     <Tappable
-      {...(note && { 'aria-label': title, 'aria-describedby': noteId, accessibilityHint: note })}
       {...rest}
       style={[styles.button, styles[shown], Boolean(note) && styles.noted, style]}
       pressedStyle={[
@@ -55,7 +53,7 @@ export function Button({
         {title}
       </Text>
       {note ? (
-        <Text aria-hidden id={noteId} variant='caption' tone={TONES[shown]} style={styles.note}>
+        <Text variant='caption' tone={TONES[shown]} style={styles.note}>
           {note}
         </Text>
       ) : null}
