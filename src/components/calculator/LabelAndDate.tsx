@@ -23,7 +23,7 @@ export function LabelAndDate({ fields, isNarrow, onDone }: Props): ReactNode {
   );
   const note = keptLabel(label) !== label.trim() ? CLIPPED_NOTE : '';
   return (
-    <View>
+    <>
       <View style={[styles.fields, !isNarrow && styles.sideBySide]}>
         <SelectingField
           selects={isSaved}
@@ -50,7 +50,7 @@ export function LabelAndDate({ fields, isNarrow, onDone }: Props): ReactNode {
           </Text>
         ) : null}
       </Announced>
-    </View>
+    </>
   );
 }
 

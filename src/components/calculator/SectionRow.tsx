@@ -52,7 +52,7 @@ export const SectionRow = memo(function SectionRow({
     </Text>
   );
   return (
-    <View style={isNarrow && styles.spaced}>
+    <>
       <View style={[styles.caption, isNarrow && styles.stacked]}>
         <SectionName section={section} isSkipped={isSkipped} isNarrow={isNarrow} />
         <ValueField section={section} fields={fields} isSkipped={isSkipped} />
@@ -93,14 +93,13 @@ export const SectionRow = memo(function SectionRow({
           onStep={stepBy(1)}
         />
       </View>
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  spaced: { marginTop: space.md },
   caption: { minHeight: size.smallTouch, flexDirection: 'row', alignItems: 'center' },
-  stacked: { flexWrap: 'wrap', rowGap: space.xs, marginBottom: space.xs },
+  stacked: { flexWrap: 'wrap', rowGap: space.xs, marginTop: space.md, marginBottom: space.xs },
   setting: { minHeight: size.smallTouch, borderRadius: corner.sm },
   link: { textDecorationLine: 'underline' },
   maximum: { minWidth: size.touch, paddingLeft: space.xs, textAlign: 'right' },
