@@ -9,6 +9,7 @@ import { Screen, ScreenBody } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { EXAMS } from '../data/catalog';
 import type { Exam } from '../data/types';
+import { useRoom } from '../hooks/useRoom';
 import { searchExams, shelveExams } from '../lib/search';
 import { countText } from '../lib/wording';
 import type { ScreenProps } from '../navigation/types';
@@ -17,6 +18,7 @@ import { space } from '../theme/tokens';
 
 export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
   const [query, setQuery] = useState('');
+  const { isNarrow } = useRoom();
   const examPrefs = usePreferences((state) => state.examPrefs);
   const pick = useCallback(
     ({ id }: Exam) => navigation.navigate('Calculator', { examId: id }),
@@ -33,6 +35,7 @@ export function ExamsScreen({ navigation }: ScreenProps<'Exams'>): ReactNode {
       exam={exam}
       year={rememberedYear({ examPrefs }, exam)}
       isRecent={isRecent}
+      isNarrow={isNarrow}
       onPick={pick}
     />
   );

@@ -7,14 +7,27 @@ import { corner, space } from '../../theme/tokens';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
-type Props = { exam: Exam; year: FormatYear; isRecent?: boolean; onPick: (exam: Exam) => void };
+type Props = {
+  exam: Exam;
+  year: FormatYear;
+  isRecent: boolean;
+  isNarrow: boolean;
+  onPick: (exam: Exam) => void;
+};
 
 /** Barer than a ListRow, since there are 23 of them. */
-export const ExamRow = memo(function ExamRow({ exam, year, isRecent, onPick }: Props): ReactNode {
+export const ExamRow = memo(function ExamRow({
+  exam,
+  year,
+  isRecent,
+  isNarrow,
+  onPick
+}: Props): ReactNode {
+  const styles = useStyles();
   return (
     <Tappable
       testID={`${isRecent ? 'recent' : 'exam'}-${exam.id}`}
-      style={useStyles().row}
+      style={[styles.row, isNarrow && styles.snug]}
       onPress={() => onPick(exam)}
     >
       <Text variant='strong'>{exam.name}</Text>
@@ -33,5 +46,6 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.hairline,
     borderRadius: corner.md
-  }
+  },
+  snug: { paddingHorizontal: space.sm }
 }));
