@@ -22,7 +22,7 @@ const config: ExpoConfig = {
   name: 'Score Predictor',
   slug: 'score-predictor',
   description: 'An offline score predictor and practice tracker for AP® exams.',
-  version: '1.1.0',
+  version: '1.2.0',
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
