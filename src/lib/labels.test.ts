@@ -14,6 +14,7 @@ test('spaces at the ends do not count against a label', () => {
 
 test.each([
   ['Zoë <b>', 'Zoë <b>'],
+  ['Jose\u0301', 'Jos\u00e9'],
   ['שרה', '\u200e\u2068שרה\u2069'],
   ['\u2069ليلى\u2029x', '\u200e\u2068ليلى x\u2069'],
   ['\u202eAB', 'AB']
@@ -28,6 +29,11 @@ const LABELS = [
   'No. 1',
   'No. 12',
   '李明',
+  'Lee, Jo',
+  'O’Brien',
+  'OBrien',
+  'Al Smith',
+  'Ali Shah-Moore',
   undefined
 ];
 
@@ -39,6 +45,13 @@ test.each([
   ['ana', ['Ana', 'Ana, unit 2']],
   ['no. 1', ['No. 1']],
   ['李', ['李明']],
+  ['jo lee', ['Lee, Jo']],
+  ['jo smith', []],
+  ['obrien', ['O’Brien', 'OBrien']],
+  ["o'brien", ['O’Brien', 'OBrien']],
+  ['al', ['Al Smith']],
+  ['al s', ['Al Smith']],
+  ['al moore', ['Ali Shah-Moore']],
   ['.*', []],
   [' ', LABELS]
 ])('the filter "%s" keeps %j', (text, kept) => {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { examWithId } from '../../data/catalog';
-import { shownRange, thinned } from './chart';
+import { keptApart, shownRange, thinned } from './chart';
 
 test('a line keeps every point that fits, and otherwise its ends and extremes, in order', () => {
   const anyComposites = fc.array(fc.integer({ min: 0, max: 100 }), {
@@ -25,4 +25,8 @@ test('a line keeps every point that fits, and otherwise its ends and extremes, i
       ]);
     })
   );
+});
+
+test('labels move only where they would overlap', () => {
+  expect(keptApart([0, 30, 35, 45, 90], 12)).toEqual([0, 30, 42, 54, 90]);
 });

@@ -22,3 +22,9 @@ export function shownRange({ cutoffs }: Exam, points: readonly ChartPoint[]): [n
   const composites = points.map(({ composite }) => composite);
   return [Math.min(cutoffs.s2, ...composites), Math.max(cutoffs.s5, ...composites)];
 }
+
+/** Moves rising positions on by as little as leaves `gap` between neighbors. */
+export function keptApart(positions: readonly number[], gap: number): number[] {
+  let last = -Infinity;
+  return positions.map((position) => (last = Math.max(position, last + gap)));
+}

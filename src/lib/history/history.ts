@@ -1,5 +1,7 @@
 import type { PracticeTest } from '../../data/types';
-import { isPart } from './records';
+import { classDaysOf, type ClassDay } from './classDays';
+import { grouped } from './grouped';
+import { byItself, standingOf, standingsOf, untriedOf, type Standing } from './standing';
 
 /** Oldest first, by the day taken and then by when it was saved. The last is the latest. */
 export function inDateOrder(tests: readonly PracticeTest[]): PracticeTest[] {
@@ -9,31 +11,43 @@ export function inDateOrder(tests: readonly PracticeTest[]): PracticeTest[] {
   });
 }
 
-export type ExamHistory = {
-  examId: string;
+/** Where one exam stands now. A class is not a student, so with a class day nothing is combined. */
+export type ExamSummary = {
   /** Oldest first. */
   tests: readonly PracticeTest[];
-  best: PracticeTest;
-  latest: PracticeTest;
+  /** Newest first. */
+  classDays: readonly ClassDay[];
+  latest: Standing;
 };
 
-/** From one exam's tests in date order. A part is best or latest only if no paper is whole. */
-export function historyOf(tests: readonly PracticeTest[]): ExamHistory | undefined {
-  const whole = tests.filter((test) => !isPart(test));
-  const ranked = whole.length > 0 ? whole : tests;
-  const latest = ranked.at(-1);
-  if (!latest) return undefined;
-  const best = ranked.reduce((top, test) => (test.composite >= top.composite ? test : top));
-  return { examId: latest.examId, tests, best, latest };
+/** From one exam's tests in date order. */
+export function summaryOf(tests: readonly PracticeTest[]): ExamSummary | undefined {
+  const classDays = classDaysOf(tests);
+  const test = tests.at(-1);
+  const latest = test && classDays.length > 0 ? byItself(test) : standingOf(tests);
+  return latest && { tests, classDays, latest };
 }
 
-/** From tests in date order, one history per exam, the most recently tested first. */
-export function examHistories(tests: readonly PracticeTest[]): ExamHistory[] {
-  const byExam = new Map<string, PracticeTest[]>();
-  for (const test of [...tests].reverse()) {
-    const newestFirst = byExam.get(test.examId) ?? [];
-    newestFirst.push(test);
-    byExam.set(test.examId, newestFirst);
-  }
-  return [...byExam.values()].flatMap((newestFirst) => historyOf(newestFirst.reverse()) ?? []);
+/** From tests in date order, one summary per exam, the most recently tested first. */
+export function examSummaries(tests: readonly PracticeTest[]): ExamSummary[] {
+  return [...grouped(tests, 'examId').values()].flatMap((ofExam) => summaryOf(ofExam) ?? []);
+}
+
+export type ExamHistory = ExamSummary & {
+  /** One for each test. */
+  standings: readonly Standing[];
+  best: Standing;
+};
+
+/** From one exam's tests in date order. */
+export function historyOf(tests: readonly PracticeTest[]): ExamHistory | undefined {
+  const classDays = classDaysOf(tests);
+  const standings = classDays.length > 0 ? tests.map(byItself) : standingsOf(tests);
+  const latest = standings.at(-1);
+  if (!latest) return undefined;
+  const complete = standings.filter((standing) => untriedOf(standing).length === 0);
+  const best = (complete.length > 0 ? complete : standings).reduce((top, standing) =>
+    standing.composite >= top.composite ? standing : top
+  );
+  return { tests, classDays, latest, standings, best };
 }

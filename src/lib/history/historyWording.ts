@@ -1,26 +1,51 @@
 import { DEFAULT_YEAR } from '../../data/builders';
-import type { Day, PracticeTest } from '../../data/types';
+import type { Day, Goal, PracticeTest, Section } from '../../data/types';
 import { briefDayText, dayText } from '../dates';
-import type { ExamHistory } from './history';
-import { shownLabel } from '../labels';
-import { settingsText, yearText } from '../setup/setupWording';
-import { formatOfTest, isPart, setupOf } from './records';
+import { labelsOf, shownLabel } from '../labels';
+import { inSentence } from '../plan/planWording';
+import { pointsOf, rawOf } from '../score/score';
+import { countOf, ofKind } from '../setup/format';
+import { settingsText, worksheetText, yearText } from '../setup/setupWording';
 import { countText, dotted, percentText, scoreText } from '../wording';
+import type { ClassDay } from './classDays';
+import { summaryOf, type ExamHistory } from './history';
+import { formatOfTest, isPart, setupOf } from './records';
+import { byItself, sectionToTry, type Standing } from './standing';
 
-/** Empty for a whole test. */
-export function partText(test: PracticeTest): string {
-  if (!isPart(test)) return '';
-  const format = formatOfTest(test);
-  return format ? `Part: ${format.sections.map(({ name }) => name).join(', ')}` : 'Part of an exam';
+const SECTIONS_NAMED = 3;
+const LABELS_NAMED = 3;
+
+export const BY_WORKSHEET = 'by worksheet';
+
+export function outOfText(value: number, maxRaw: number): string {
+  return `${value} / ${maxRaw}`;
 }
 
-/** How a saved test’s setup differs from the default one. */
+/** What a part was: "DBQ 5 / 7". With more than three sections, the tasks are summed. */
+export function partText(test: PracticeTest): string {
+  const sections = formatOfTest(test)?.sections;
+  if (!sections) return 'Part of an exam';
+  const summed = (name: string, some: readonly Section[]): string => {
+    const value = some.reduce((sum, { id }) => sum + rawOf(test.raw, id), 0);
+    // Without the colon, "FRQ 1 5 / 9" reads as fifteen.
+    return `${name}${/\d$/.test(name) ? ':' : ''} ${outOfText(value, countOf(some))}`;
+  };
+  const named = (section: Section): string => summed(section.name, [section]);
+  const tasks = ofKind('fr', sections);
+  return sections.length <= SECTIONS_NAMED
+    ? sections.map(named).join(', ')
+    : [...ofKind('mc', sections).map(named), summed(`${tasks.length} tasks`, tasks)].join(', ');
+}
+
+/** How a saved test's setup differs from the default, with the points that its worksheet gave. */
 export function savedSetupText(test: PracticeTest): string {
-  const setup = setupOf(test);
+  const [setup, format] = [setupOf(test), formatOfTest(test)];
+  if (!setup || !format) return '';
+  const { year, worksheet, ...settings } = setup;
   return dotted(
-    partText(test),
-    setup && setup.year !== DEFAULT_YEAR && yearText(setup.year),
-    setup && settingsText(setup)
+    year !== DEFAULT_YEAR && `${yearText(year)} format`,
+    settingsText(settings),
+    worksheet && `${pointsOf(format, test.raw)} of ${worksheetText(worksheet)}`
   );
 }
 
@@ -29,29 +54,79 @@ export function testName(test: PracticeTest): string {
   return shownLabel(test.label) || dayText(test.takenOn);
 }
 
-export function resultText(test: PracticeTest): string {
-  return `${scoreText(test)} (${percentText(test.composite)}${isPart(test) ? ', part' : ''})`;
+/** Such a score need not be the one that its composite has under the estimated cutoffs. */
+export function isByWorksheet({ combined, test }: Standing): boolean {
+  return !combined && test.paper?.worksheet !== undefined;
 }
 
+export function standingText(standing: Standing): string {
+  const text = `${scoreText(standing)} (${percentText(standing.composite)})`;
+  return isByWorksheet(standing) ? `${text} ${BY_WORKSHEET}` : text;
+}
+
+/** A whole test's score, or what a part was. */
+export function resultText(test: PracticeTest): string {
+  return isPart(test) ? partText(test) : standingText(byItself(test));
+}
+
+function effectText(part: PracticeTest, tests: readonly PracticeTest[]): string {
+  const summary = summaryOf(tests);
+  return summary?.classDays.length === 0
+    ? `Your standing is now ${standingText(summary.latest)}`
+    : `Estimated ${standingText(byItself(part))}`;
+}
+
+/** `tests` are its exam's in date order, itself included. */
 export function savedText(
   verb: 'Saved' | 'Updated',
   test: PracticeTest,
-  _examTests: readonly PracticeTest[],
+  tests: readonly PracticeTest[],
   today: Day
 ): string {
   return dotted(
     `${verb} ${resultText(test)}`,
     shownLabel(test.label),
-    test.takenOn !== today && briefDayText(test.takenOn, today)
+    test.takenOn !== today && briefDayText(test.takenOn, today),
+    isPart(test) && effectText(test, tests)
+  );
+}
+
+/** Empty once every section has been tried. */
+export function triedText({ combined }: Standing): string {
+  if (!combined?.skipped.length) return '';
+  const { sections, skipped } = combined;
+  return `${sections.length} of ${sections.length + skipped.length} sections`;
+}
+
+/** Empty once every section has been tried. */
+export function tryNextText(standing: Standing): string {
+  const section = sectionToTry(standing);
+  return section ? `Try ${inSentence(section)} next` : '';
+}
+
+export function classDayText({ day, tests }: ClassDay, goal: Goal, today: Day): string {
+  const onTrack = tests.filter(({ scoreLow }) => scoreLow >= goal);
+  return `${briefDayText(day, today)}: ${onTrack.length} of ${tests.length} on track for a ${goal}`;
+}
+
+/** What the label filter found among this many tests. */
+export function foundText(found: readonly PracticeTest[], total: number): string {
+  const labels = labelsOf(found, LABELS_NAMED + 1);
+  return dotted(
+    `${found.length} of ${countText(total, 'saved test')}`,
+    ...labels.slice(0, LABELS_NAMED).map(shownLabel),
+    labels.length > LABELS_NAMED && 'and more',
+    found.length === 0 && 'No label matches that.'
   );
 }
 
 export function progressSummaryText({ best, latest }: ExamHistory): string {
-  return dotted(`Best: ${resultText(best)}`, `Latest: ${resultText(latest)}`);
+  return dotted(`Best: ${standingText(best)}`, `Latest: ${standingText(latest)}`);
 }
 
-export function chartText({ tests, best, latest }: ExamHistory): string {
-  const first = tests[0] ?? latest;
-  const point = (test: PracticeTest): string => `${resultText(test)} on ${dayText(test.takenOn)}`;
-  return `Chart of ${countText(tests.length, 'test')}. First ${point(first)}. Best ${point(best)}. Latest ${point(latest)}.`;
+export function chartText({ standings, best, latest }: ExamHistory): string {
+  const first = standings[0] ?? latest;
+  const point = (standing: Standing): string =>
+    `${standingText(standing)} on ${dayText(standing.test.takenOn)}`;
+  return `Chart of ${countText(standings.length, 'test')}. First ${point(first)}. Best ${point(best)}. Latest ${point(latest)}.`;
 }

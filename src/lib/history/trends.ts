@@ -1,54 +1,34 @@
-import { examWithId } from '../../data/catalog';
-import type { Format, PracticeTest, Section } from '../../data/types';
-import { sectionKey } from '../setup/format';
-import { formatOfTest } from './records';
+import type { PracticeTest, Section } from '../../data/types';
 import { rawOf } from '../score/score';
-import { percentText } from '../wording';
+import { formatOfStanding, untriedOf, type Standing } from './standing';
+import { recentValue, resultsFor, tallyOf, type Result } from './tally';
 
 const RESULTS_SHOWN = 3;
 
-type Result = { value: number; maxRaw: number };
-
 export type Trend = {
-  /** The section's id, with the format year added where a more recent task has the same id. */
-  id: string;
   section: Section;
-  /** Oldest first. */
-  results: Result[];
+  /** What the standing counts. An untried section has none. */
+  value?: number;
+  /** Oldest first: the last three, or all that the value is made of. */
+  results: readonly Result[];
 };
 
-/** From one exam's tests in date order, each task's last three results, in exam order. */
-export function sectionTrends(tests: readonly PracticeTest[]): Trend[] {
-  const trends = new Map<string, Trend>();
-  const timesSeen = new Map<Format, number>();
-  for (const test of [...tests].reverse()) {
-    const format = formatOfTest(test);
-    const seen = (format && timesSeen.get(format)) ?? 0;
-    if (!format || seen === RESULTS_SHOWN) continue;
-    timesSeen.set(format, seen + 1);
-    for (const section of format.sections) {
-      const isIdTaken = [...trends.values()].some(({ id }) => id === section.id);
-      const id = isIdTaken ? `${section.id}-${test.formatYear}` : section.id;
-      const trend = trends.get(sectionKey(section)) ?? { id, section, results: [] };
-      if (trend.results.length < RESULTS_SHOWN)
-        trend.results.unshift({ value: rawOf(test.raw, section.id), maxRaw: section.maxRaw });
-      trends.set(sectionKey(section), trend);
-    }
-  }
-
-  const [anyTest] = tests;
-  const published = anyTest
-    ? Object.values(examWithId(anyTest.examId).formats).flat().map(sectionKey)
-    : [];
-  // One total is no published task, so it comes last.
-  const placeOf = ({ section }: Trend): number =>
-    [...published, sectionKey(section)].indexOf(sectionKey(section));
-  return [...trends.values()].sort((a, b) => placeOf(a) - placeOf(b));
+/** The standing of these tests section by section, in exam order with the untried ones last. */
+export function sectionTrends(tests: readonly PracticeTest[], standing: Standing): Trend[] {
+  const tally = tallyOf(tests);
+  const tried = (formatOfStanding(standing)?.sections ?? []).map((section) => {
+    const results = resultsFor(tally, section);
+    const shown = Math.max(RESULTS_SHOWN, recentValue(results, section).counted);
+    return { section, value: rawOf(standing.raw, section.id), results: results.slice(-shown) };
+  });
+  return [...tried, ...untriedOf(standing).map((section) => ({ section, results: [] }))];
 }
 
-/** "3 → 4 → 5 of 7", or percentages where the papers' maxima differ. */
+/** "3 → 4 → 5 of 7", or each with its own maximum where those differ. */
 export function trendText({ section, results }: Trend): string {
-  return results.every(({ maxRaw }) => maxRaw === section.maxRaw)
+  return results.every(({ maxRaw, isShared }) => maxRaw === section.maxRaw && !isShared)
     ? `${results.map(({ value }) => value).join(' → ')} of ${section.maxRaw}`
-    : results.map(({ value, maxRaw }) => percentText((100 * value) / maxRaw)).join(' → ');
+    : results
+        .map(({ value, maxRaw, isShared }) => `${value} of ${maxRaw}${isShared ? ' in total' : ''}`)
+        .join(' → ');
 }

@@ -10,7 +10,7 @@ export const ROUTE_NAMES: Record<PlanRoute, string> = {
 };
 
 /** "the DBQ", but "Short answer 3", "Multiple choice" and "Free response". */
-function inSentence({ id, kind, name }: Section): string {
+export function inSentence({ id, kind, name }: Section): string {
   return kind === 'mc' || id === TOTAL_ID || /\d/.test(name) ? name : `the ${name}`;
 }
 
