@@ -26,12 +26,12 @@ test('Home opens on the latest score, with no flash of the empty state or the li
   expect(await page.evaluate(() => [...window.seen])).toEqual(['rgb(15, 18, 24)']);
 });
 
-test('a paper reads the same on every screen, from what was stored', async ({ app }) => {
+test('a test reads the same on every screen, from what was stored', async ({ app }) => {
   // Other cutoffs than today's gave these figures.
   await app.open('/', { tests: [{ ...history, composite: 77.6, scoreLow: 2, scoreHigh: 3 }] });
   await expect(app.id('latest-test')).toContainText('2 or 3Composite77.6%Jan 5, 2027');
   await expect(app.id('used-us-history')).toHaveText(
-    'US History1 test · Jan 52 or 3+1 more point on the DBQ'
+    'US History1 test · Jan 52 or 3For a 4: +1 more point on the DBQ'
   );
   await app.id('used-us-history').tap();
   await expect(app.id('progress-summary')).toHaveText(
@@ -42,7 +42,7 @@ test('a paper reads the same on every screen, from what was stored', async ({ ap
   await expect(app.id('test-detail')).toContainText('2 or 3Composite77.6%Jan 5, 2027');
 });
 
-test('Progress opens on the most recently tested exam and keeps the one switched to', async ({
+test('Progress opens on the exam last saved and keeps the one switched to', async ({
   app,
   page
 }) => {
@@ -113,14 +113,11 @@ test('the goal on Progress marks its cutoff and is the Calculator’s goal', asy
   await expect(app.id('goal-5')).toHaveAttribute('aria-pressed', 'true');
 });
 
-test('one test is both best and latest, with two captions apart and a text alternative', async ({
+test('one point that is best and latest has one caption, and the chart a text alternative', async ({
   app
 }) => {
   await app.open('/progress', { tests: [history] });
-  const [best, latest] = await Promise.all(
-    ['chart-best', 'chart-latest'].map((id) => app.id(id).locator('text').last().boundingBox())
-  );
-  expect(best.y + best.height).toBeLessThan(latest.y);
+  await expect(app.id('chart').getByText(/best|latest/i)).toHaveText(['Best and latest 57.6%']);
   await expect(app.id('chart')).toHaveAccessibleName(
     /^Chart of 1 test\..*Best 3 or 4 \(57\.6%\) on Jan 5, 2027/
   );
@@ -186,4 +183,112 @@ test('a test with other sections can only be viewed or deleted', async ({ app, p
   await expect(page).toHaveURL('/');
   await app.open(`/test/${biology.id}`);
   await expect(app.id('edit')).toBeVisible();
+});
+
+test('captions on the goal’s line stay apart, each on a backing that holds it', async ({ app }) => {
+  const tests = [...Array(12).fill(20), 35, 34].map((mc) =>
+    savedTest('us-history', [mc, ...CLOSE_CALL.slice(1)])
+  );
+  await app.open('/progress', { tests });
+  const boxes = (shape) =>
+    Promise.all(
+      ['chart-best', 'chart-latest'].map((id) => app.id(id).locator(shape).boundingBox())
+    );
+  const [backings, captions] = [await boxes('rect'), await boxes('text')];
+  expect(backings[0].y + backings[0].height).toBeLessThan(backings[1].y);
+  for (const [index, { width }] of captions.entries())
+    expect(width).toBeLessThanOrEqual(backings[index].width);
+});
+
+for (const [way, remove] of Object.entries({
+  'its only test': (app) => app.tap('test-row', 'delete', 'confirm-delete'),
+  'all data': async (app) => {
+    await app.tab('Settings').tap();
+    await app.confirmDelete('delete-all');
+  }
+})) {
+  test(`after deleting ${way}, Progress leaves an exam for the one saved next`, async ({ app }) => {
+    await app.open('/progress/chemistry', { tests: [savedTest('chemistry', [30])] });
+    await remove(app);
+    await expect(app.id('toast')).toContainText('deleted');
+    await app.tab('Exams').tap();
+    await app.tap('exam-biology', 'increase-mc');
+    await app.save();
+    await app.tap('close');
+    await app.tab('Progress').tap();
+    await expect(app.id('switch-exam')).toContainText('Biology');
+    await expect(app.id('test-row')).toHaveCount(1);
+  });
+}
+
+test('a lower composite with a higher score says that its worksheet is why', async ({ app }) => {
+  const worksheet = { total: 130, cutoffs: [35, 55, 68, 80] };
+  const tests = [
+    savedTest('us-history', [42, 2, 2, 2, 5, 4]),
+    savedTest('us-history', [38, 2, 2, 2, 4, 3], '2027-01-05', { paper: { worksheet } })
+  ];
+  await app.open('/', { tests });
+  await expect(app.id('latest-test')).toContainText('5 by worksheet');
+  await app.tap('used-us-history');
+  await expect(app.id('progress-summary')).toHaveText(
+    'Best: 4 (71.7%) · Latest: 5 (62.8%) by worksheet'
+  );
+  await app.id('test-row').filter({ hasText: '62.8% · 5 by worksheet' }).tap();
+  await expect(app.id('test-detail')).toContainText(
+    '82 of 130 worksheet points: a 2 from 35, a 3 from 55, a 4 from 68, a 5 from 80'
+  );
+});
+
+test('the list’s first row is in view under a plan of three lines', async ({ app }) => {
+  await app.open('/progress', { tests: [1, 2, 3].map((mc) => savedTest('us-history', [mc])) });
+  await expect(app.id('plan-line')).toHaveCount(3);
+  await expect(app.id('test-row').first()).toBeInViewport({ ratio: 1 });
+});
+
+test('the last row is where it was after its test is closed', async ({ app }) => {
+  await app.open('/progress', { tests: many(7) });
+  await expect(app.id('test-row')).toHaveCount(7);
+  await app.id('test-list').evaluate((list) => list.scrollBy(0, 5000));
+  const row = app.id('test-row').last();
+  const place = await row.boundingBox();
+  await row.tap();
+  await expect(app.id('plan')).toHaveCount(1);
+  await app.tap('close');
+  await expect(row).toBeInViewport({ ratio: 1 });
+  expect(await row.boundingBox()).toEqual(place);
+});
+
+test('a test that could not be read is not called deleted, and Retry shows it', async ({
+  app,
+  page
+}) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    window.mend = () => void (Storage.prototype.getItem = getItem);
+    Storage.prototype.getItem = () => {
+      throw new Error('broken');
+    };
+  });
+  await app.open(`/test/${history.id}`, { tests: [history] });
+  await expect(app.text('could not be loaded')).toBeVisible();
+  await page.evaluate(() => window.mend());
+  await app.button('Retry').tap();
+  await expect(app.id('test-detail')).toContainText('57.6%');
+});
+
+test('Test Detail offers to skip the sections at 0, again after a failed write', async ({
+  app
+}) => {
+  const zeros = savedTest('us-history', [0, 0, 0, 0, 5, 0]);
+  await app.open(`/test/${zeros.id}`, { tests: [zeros] });
+  const mend = await app.breakStorage('setItem');
+  await app.button('Skip them').tap();
+  await expect(app.id('toast')).toContainText("Couldn't save");
+  const [toast, edit] = [await app.id('toast').boundingBox(), await app.id('edit').boundingBox()];
+  expect(toast.y + toast.height).toBeLessThan(edit.y);
+  await mend();
+  await app.tap('toast-offer');
+  await expect(app.id('test-detail')).toContainText('If the rest goes as well4Composite71.4%');
+  await expect(app.button('Skip them')).toBeHidden();
+  expect((await app.stored()).map(({ id, raw }) => [id, raw])).toEqual([[zeros.id, { dbq: 5 }]]);
 });

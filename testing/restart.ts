@@ -1,4 +1,5 @@
 import { discardDrafts } from '../src/store/drafts';
+import { lastLook } from '../src/store/lastLook';
 import { usePreferences } from '../src/store/preferences';
 import { useSavedTests } from '../src/store/savedTests';
 import { useToast } from '../src/store/toast';
@@ -7,7 +8,7 @@ import storage from './memoryStorage';
 /** Forgets all that is held in memory, as closing the app does. */
 export function restart() {
   discardDrafts();
-  for (const store of [useSavedTests, usePreferences, useToast])
+  for (const store of [useSavedTests, usePreferences, useToast, lastLook])
     store.setState(store.getInitialState());
 }
 

@@ -29,8 +29,7 @@ const TabButton = memo(function TabButton({ name, isShown, navigation }: TabProp
       role={ROLE}
       aria-label={name}
       aria-selected={isShown}
-      // Merged, so that Progress keeps its exam.
-      onPress={() => navigation.navigate(name, undefined, { merge: true })}
+      onPress={() => navigation.navigate(name)}
       style={styles.tab}
     >
       <Icon name={TAB_ICONS[name]} color={tone} />

@@ -7,6 +7,7 @@ import {
   type ParamListBase,
   type TabNavigationState
 } from '@react-navigation/native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CalculatorScreen } from '../screens/CalculatorScreen';
 import { ExamsScreen } from '../screens/ExamsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -14,6 +15,7 @@ import { NotFoundScreen } from '../screens/NotFoundScreen';
 import { ProgressScreen } from '../screens/ProgressScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TestDetailScreen } from '../screens/TestDetailScreen';
+import { size } from '../theme/tokens';
 import { phoneBack } from './phoneBack';
 import { TabBar } from './TabBar';
 import { isTab, type RouteParams } from './types';
@@ -29,24 +31,38 @@ function WhileFocused({ children }: LayoutProps): ReactNode {
   return useIsFocused() && children;
 }
 
-function lastTabOf({ history, routes }: TabNavigationState<ParamListBase>): string | undefined {
-  return history.map(({ key }) => routes.find((route) => route.key === key)?.name).findLast(isTab);
+/** The last tab in the history, and the screens opened over it. */
+function openScreens({
+  history,
+  routes
+}: TabNavigationState<ParamListBase>): (string | undefined)[] {
+  const names = history.map(({ key }) => routes.find((route) => route.key === key)?.name);
+  return names.slice(names.findLastIndex(isTab));
 }
 
 /** Progress stays under a test that it opened, to keep its place in a long list. */
-function WhileLastTab({ children }: LayoutProps): ReactNode {
-  const isFocused = useIsFocused();
-  const isLastTab = useNavigationState(
-    (state) => lastTabOf(state as TabNavigationState<ParamListBase>) === 'Progress'
+function KeptUnderTest({ children }: LayoutProps): ReactNode {
+  const place = useNavigationState((state) => {
+    const [tab, over] = openScreens(state as TabNavigationState<ParamListBase>);
+    return tab === 'Progress' && (over ?? tab);
+  });
+  // The tab bar goes meanwhile, and a list that grew into its room would scroll back.
+  const marginBottom = size.tabBar + useSafeAreaInsets().bottom;
+  const isCovered = place === 'TestDetail';
+  return (
+    (place === 'Progress' || isCovered) && (
+      <View style={[styles.screen, isCovered && [styles.covered, { marginBottom }]]}>
+        {children}
+      </View>
+    )
   );
-  return isLastTab && <View style={[styles.screen, !isFocused && styles.covered]}>{children}</View>;
 }
 
 const whileFocused = ({ children }: LayoutProps): ReactElement => (
   <WhileFocused>{children}</WhileFocused>
 );
-const whileLastTab = ({ children }: LayoutProps): ReactElement => (
-  <WhileLastTab>{children}</WhileLastTab>
+const keptUnderTest = ({ children }: LayoutProps): ReactElement => (
+  <KeptUnderTest>{children}</KeptUnderTest>
 );
 const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
@@ -61,7 +77,7 @@ export function Tabs(): ReactNode {
     >
       <Tab.Screen name='Home' component={HomeScreen} />
       <Tab.Screen name='Exams' component={ExamsScreen} />
-      <Tab.Screen name='Progress' component={ProgressScreen} layout={whileLastTab} />
+      <Tab.Screen name='Progress' component={ProgressScreen} layout={keptUnderTest} />
       <Tab.Screen name='Settings' component={SettingsScreen} />
       <Tab.Screen name='Calculator' component={CalculatorScreen} />
       <Tab.Screen name='TestDetail' component={TestDetailScreen} />

@@ -1,19 +1,18 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { LatestCard } from '../components/home/LatestCard';
 import { SafariNotice } from '../components/home/SafariNotice';
 import { StreakRow } from '../components/home/StreakRow';
 import { UsedExams } from '../components/home/UsedExams';
-import { SavedScoreCard } from '../components/score/SavedScoreCard';
 import { Footer } from '../components/shell/Footer';
 import { StorageNotices } from '../components/shell/StorageNotices';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen, ScreenBody } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
-import { examWithId } from '../data/catalog';
 import { useToday } from '../hooks/useToday';
-import { shownLabel } from '../lib/labels';
-import { DISCLAIMER, dotted, TRADEMARK_NOTICE } from '../lib/wording';
+import { examSummaries } from '../lib/history/history';
+import { DISCLAIMER, TRADEMARK_NOTICE } from '../lib/wording';
 import type { ScreenProps } from '../navigation/types';
 import { useSavedTests } from '../store/savedTests';
 import { space } from '../theme/tokens';
@@ -22,7 +21,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const tests = useSavedTests((state) => state.tests);
   const hasReadFailed = useSavedTests((state) => state.hasReadFailed);
   const today = useToday();
-  const latest = tests.at(-1);
+  const summaries = useMemo(() => examSummaries(tests), [tests]);
+  const latest = summaries[0]?.latest;
+  const openProgress = (examId: string): void => navigation.navigate('Progress', { examId });
   const pickExam = (): void => navigation.navigate('Exams');
   return (
     <Screen title='Your scores'>
@@ -31,18 +32,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <SafariNotice />
         {latest ? (
           <>
-            <SavedScoreCard
-              testID='latest-test'
-              test={latest}
-              caption={dotted('Latest', examWithId(latest.examId).name, shownLabel(latest.label))}
-              onPress={() => navigation.navigate('TestDetail', { id: latest.id })}
+            <LatestCard
+              standing={latest}
+              onOpenTest={(id) => navigation.navigate('TestDetail', { id })}
+              onOpenProgress={openProgress}
             />
             <StreakRow tests={tests} today={today} />
-            <UsedExams
-              tests={tests}
-              today={today}
-              onOpen={(examId) => navigation.navigate('Progress', { examId })}
-            />
+            <UsedExams summaries={summaries} today={today} onOpen={openProgress} />
           </>
         ) : (
           !hasReadFailed && (

@@ -2,8 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SavedPlan } from '../components/plan/SavedPlan';
+import { SkipOffer } from '../components/progress/SkipOffer';
 import { SavedScoreCard } from '../components/score/SavedScoreCard';
+import { Footer } from '../components/shell/Footer';
 import { Redirect } from '../components/shell/Redirect';
+import { StorageNotices } from '../components/shell/StorageNotices';
 import { Button } from '../components/ui/Button';
 import { DeleteButton } from '../components/ui/DeleteButton';
 import { FactList } from '../components/ui/FactList';
@@ -18,19 +21,41 @@ import { dayText } from '../lib/dates';
 import { shownLabel } from '../lib/labels';
 import { yearText } from '../lib/setup/setupWording';
 import { bareInputs, formatOfTest } from '../lib/history/records';
-import { resultText } from '../lib/history/historyWording';
+import { resultText, savedSetupText } from '../lib/history/historyWording';
+import { byItself } from '../lib/history/standing';
 import { dotted } from '../lib/wording';
 import type { ScreenProps } from '../navigation/types';
 import { deleteTest, useSavedTests } from '../store/savedTests';
 import { reportDeletion } from '../store/toast';
+import { fillsLine, space } from '../theme/tokens';
+
+function Page({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  const { close } = useExits();
+  return (
+    <View role='main' style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
+      <TitleBar onClose={close}>
+        <Heading of='bar'>{title}</Heading>
+      </TitleBar>
+      {children}
+    </View>
+  );
+}
 
 export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'>): ReactNode {
-  const { close, replace } = useExits();
-  const { top, bottom } = useSafeAreaInsets();
+  const { replace } = useExits();
+  const hasReadFailed = useSavedTests((state) => state.hasReadFailed);
   // Held while it is being deleted, so that it does not count as a bad link.
   const [deleting, setDeleting] = useState<PracticeTest>();
   const test =
     useSavedTests(({ tests }) => tests.find(({ id }) => id === route.params.id)) ?? deleting;
+  if (!test && hasReadFailed)
+    return (
+      <Page title='Practice test'>
+        <ScreenBody>
+          <StorageNotices />
+        </ScreenBody>
+      </Page>
+    );
   if (!test)
     return <Redirect to='Home' reason="That test wasn't found. It may have been deleted." />;
 
@@ -45,25 +70,17 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
   };
 
   return (
-    <View role='main' style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
-      <TitleBar onClose={close}>
-        <Heading of='bar'>{exam.name}</Heading>
-      </TitleBar>
+    <Page title={exam.name}>
       <ScreenBody>
         <SavedScoreCard
           testID='test-detail'
-          test={test}
+          standing={byItself(test)}
           caption={shownLabel(test.label) || 'Practice test'}
+          footnote={savedSetupText(test)}
         />
+        <SkipOffer test={test} />
         {format ? (
-          <>
-            <SavedPlan test={test} format={format} />
-            <Button
-              testID='edit'
-              title='Edit'
-              onPress={() => navigation.navigate('Calculator', { examId: exam.id, edit: test.id })}
-            />
-          </>
+          <SavedPlan test={test} format={format} />
         ) : (
           <>
             <FactList facts={bareInputs(test)} />
@@ -73,18 +90,34 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
             </Text>
           </>
         )}
-        <DeleteButton
-          testID='delete'
-          title='Delete'
-          question='Delete this test?'
-          consequence={`${dotted(exam.name, shownLabel(test.label), dayText(test.takenOn), resultText(test))}\nThis can't be undone.`}
-          onDelete={() => void remove()}
-        />
       </ScreenBody>
-    </View>
+      <Footer>
+        <View style={styles.actions}>
+          <View style={fillsLine}>
+            <DeleteButton
+              testID='delete'
+              title='Delete'
+              question='Delete this test?'
+              consequence={`${dotted(exam.name, shownLabel(test.label), dayText(test.takenOn), resultText(test))}\nThis can't be undone.`}
+              onDelete={() => void remove()}
+            />
+          </View>
+          {format && (
+            <Button
+              testID='edit'
+              title='Edit'
+              style={styles.edit}
+              onPress={() => navigation.navigate('Calculator', { examId: exam.id, edit: test.id })}
+            />
+          )}
+        </View>
+      </Footer>
+    </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 }
+  screen: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  edit: { flexGrow: 4 }
 });

@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { examWithId } from '../../data/catalog';
-import type { Day, PracticeTest } from '../../data/types';
-import { useTestPlan } from '../../hooks/useTestPlan';
+import type { Day } from '../../data/types';
+import { useStandingPlan } from '../../hooks/useStandingPlan';
 import { briefDayText } from '../../lib/dates';
-import { examHistories, type ExamHistory } from '../../lib/history/history';
+import type { ExamSummary } from '../../lib/history/history';
+import {
+  classDayText,
+  onTrackText,
+  triedText,
+  tryNextText
+} from '../../lib/history/historyWording';
 import { nextStepText } from '../../lib/plan/planWording';
-import { partText } from '../../lib/history/historyWording';
 import { countText, dotted, scoreText } from '../../lib/wording';
+import { useGoal } from '../../store/preferences';
 import { space } from '../../theme/tokens';
 import { FIELD_ICONS } from '../exams/fieldIcons';
 import { Heading } from '../ui/Heading';
@@ -15,10 +21,25 @@ import { ListRow } from '../ui/ListRow';
 
 type RowProps = { today: Day; onOpen: (examId: string) => void };
 
-function UsedExam({ history, today, onOpen }: RowProps & { history: ExamHistory }): ReactNode {
-  const { examId, latest, tests } = history;
+/** The newest class day, the section to try, or the first line of the plan. */
+function useNextStep(
+  { latest, classDays: [classDay] }: ExamSummary,
+  today: Day
+): string | undefined {
+  const goal = useGoal(latest.test.examId);
+  const plan = useStandingPlan(latest);
+  if (!classDay) return tryNextText(latest) || (plan && nextStepText(plan));
+  // The row already gives the date of its latest test.
+  return classDay.day === latest.test.takenOn
+    ? onTrackText(classDay, goal)
+    : classDayText(classDay, goal, today);
+}
+
+function UsedExam({ summary, today, onOpen }: RowProps & { summary: ExamSummary }): ReactNode {
+  const { latest, tests } = summary;
+  const { examId, takenOn } = latest.test;
   const { name, group } = examWithId(examId);
-  const plan = useTestPlan(latest);
+  const text = useNextStep(summary, today);
   return (
     <ListRow
       testID={`used-${examId}`}
@@ -26,10 +47,10 @@ function UsedExam({ history, today, onOpen }: RowProps & { history: ExamHistory 
       title={name}
       detail={dotted(
         countText(tests.length, 'test'),
-        briefDayText(latest.takenOn, today),
-        partText(latest)
+        triedText(latest),
+        briefDayText(takenOn, today)
       )}
-      note={plan && { text: nextStepText(plan), testID: `next-step-${examId}` }}
+      note={text ? { text, testID: `next-step-${examId}` } : undefined}
       pill={scoreText(latest)}
       onPress={() => onOpen(examId)}
     />
@@ -37,14 +58,14 @@ function UsedExam({ history, today, onOpen }: RowProps & { history: ExamHistory 
 }
 
 export function UsedExams({
-  tests,
+  summaries,
   ...row
-}: RowProps & { tests: readonly PracticeTest[] }): ReactNode {
+}: RowProps & { summaries: readonly ExamSummary[] }): ReactNode {
   return (
     <View style={styles.exams}>
       <Heading of='block'>Your exams</Heading>
-      {examHistories(tests).map((history) => (
-        <UsedExam key={history.examId} history={history} {...row} />
+      {summaries.map((summary) => (
+        <UsedExam key={summary.latest.test.examId} summary={summary} {...row} />
       ))}
     </View>
   );

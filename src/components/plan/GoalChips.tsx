@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
+import { useIdOnShow } from '../../hooks/useIdOnShow';
 import { GOALS } from '../../lib/plan/plan';
 import { changeExamPref, useGoal } from '../../store/preferences';
 import { reportWrite } from '../../store/toast';
@@ -16,13 +16,12 @@ type Props = {
 };
 
 export function GoalChips({ examId, isBare, onChoose }: Props): ReactNode {
-  // A covered screen gives up the test IDs, which name the chips on show.
-  const isFocused = useIsFocused();
+  const idOnShow = useIdOnShow();
   const choices = GOALS.map((goal) => ({
     value: goal,
     title: `${goal}`,
     name: `Goal ${goal}`,
-    testID: isFocused ? `goal-${goal}` : undefined
+    testID: idOnShow(`goal-${goal}`)
   }));
   return (
     <View style={styles.goal}>

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIdOnShow } from '../../hooks/useIdOnShow';
 import { useRoom } from '../../hooks/useRoom';
 import { ROUTE_NAMES } from '../../lib/plan/planWording';
 import { changeSettings, usePlanRoute } from '../../store/preferences';
@@ -36,6 +37,7 @@ type Props = { hasRoutes: boolean; children: ReactNode };
 /** Puts the switch of routes beside the heading of the plan within, or under it where that is tight. */
 export function PlanFrame({ hasRoutes, children }: Props): ReactNode {
   const { isNarrow, hasLargeText } = useRoom();
+  const idOnShow = useIdOnShow();
   const planRoute = usePlanRoute() === 'fewest' ? 'balanced' : 'fewest';
   const isBelow = isNarrow || hasLargeText;
   return (
@@ -43,7 +45,7 @@ export function PlanFrame({ hasRoutes, children }: Props): ReactNode {
       {children}
       {hasRoutes && (
         <Button
-          testID='plan-route'
+          testID={idOnShow('plan-route')}
           look='plain'
           isSmall
           icon='swap'

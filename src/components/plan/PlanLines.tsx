@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIdOnShow } from '../../hooks/useIdOnShow';
 import type { Plan } from '../../lib/plan/plan';
 import { nextStepText, planLineText, planTargetText } from '../../lib/plan/planWording';
 import { space } from '../../theme/tokens';
@@ -27,16 +28,17 @@ const PlanRow = memo(function PlanRow({ isFirst, advice, target, testID }: RowPr
 type Props = { plan: Plan | undefined; isOpen?: boolean };
 
 export function PlanLines({ plan, isOpen = true }: Props): ReactNode {
+  const testID = useIdOnShow()('plan-line');
   if (!isOpen || plan?.status !== 'needsWork')
     return (
-      <Text testID={plan?.lines[0] && 'plan-line'} variant={isOpen ? 'strong' : 'smallStrong'}>
+      <Text testID={plan?.lines[0] && testID} variant={isOpen ? 'strong' : 'smallStrong'}>
         {nextStepText(plan)}
       </Text>
     );
   return plan.lines.map((line, place) => (
     <PlanRow
       key={place}
-      testID='plan-line'
+      testID={testID}
       isFirst={place === 0}
       advice={planLineText(line, plan.goal)}
       target={planTargetText(line)}

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Format, PracticeTest } from '../../data/types';
-import { useTestPlan } from '../../hooks/useTestPlan';
+import { useStandingPlan } from '../../hooks/useStandingPlan';
+import { outOfText } from '../../lib/history/historyWording';
+import { byItself } from '../../lib/history/standing';
 import { hasRoutes } from '../../lib/plan/plan';
 import { targetOn } from '../../lib/plan/planLines';
 import { rawOf } from '../../lib/score/score';
@@ -15,13 +17,13 @@ type Props = { test: PracticeTest; format: Format };
 
 /** A saved test's plan for the exam's present goal, and its rows with their targets. */
 export function SavedPlan({ test, format }: Props): ReactNode {
-  const plan = useTestPlan(test);
+  const plan = useStandingPlan(byItself(test));
   const done = format.sections.map((section) => {
     const value = rawOf(test.raw, section.id);
     const target = targetOn(plan?.lines ?? [], section);
     return {
       name: section.name,
-      value: `${value} / ${section.maxRaw}`,
+      value: outOfText(value, section.maxRaw),
       badge: target ? `to ${target}` : undefined,
       testID: `result-${section.id}`
     };

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { examWithId } from '../../data/catalog';
-import type { Exam } from '../../data/types';
-import type { ExamHistory } from '../../lib/history/history';
+import type { Exam, PracticeTest } from '../../data/types';
 import { countText } from '../../lib/wording';
 import { space } from '../../theme/tokens';
 import { FIELD_ICONS } from '../exams/fieldIcons';
@@ -13,15 +12,15 @@ import { ListRow } from '../ui/ListRow';
 
 type Props = {
   exam: Exam;
-  histories: readonly ExamHistory[];
+  testsByExam: ReadonlyMap<string, readonly PracticeTest[]>;
   onSwitch: (examId: string) => void;
 };
 
 /** Names the exam on show, and opens a list of the tested ones if there are others. */
-export function ExamSwitch({ exam, histories, onSwitch }: Props): ReactNode {
+export function ExamSwitch({ exam, testsByExam, onSwitch }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
-  const hasOthers = histories.some(({ examId }) => examId !== exam.id);
+  const hasOthers = [...testsByExam.keys()].some((examId) => examId !== exam.id);
   return (
     <>
       <ListRow
@@ -37,7 +36,7 @@ export function ExamSwitch({ exam, histories, onSwitch }: Props): ReactNode {
             <Heading of='screen' style={styles.title}>
               Switch exam
             </Heading>
-            {histories.map(({ examId, tests }) => (
+            {[...testsByExam].map(([examId, tests]) => (
               <ListRow
                 key={examId}
                 testID={`switch-${examId}`}

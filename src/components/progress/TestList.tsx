@@ -2,7 +2,8 @@ import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { PracticeTest } from '../../data/types';
 import { dayText } from '../../lib/dates';
-import { partText, testName } from '../../lib/history/historyWording';
+import { BY_WORKSHEET, partText, testName } from '../../lib/history/historyWording';
+import { isPart } from '../../lib/history/records';
 import { dotted, percentText, scoreText } from '../../lib/wording';
 import { space } from '../../theme/tokens';
 import { ListRow } from '../ui/ListRow';
@@ -18,6 +19,7 @@ const TestRow = memo(function TestRow({
   test,
   onOpen
 }: Pick<Props, 'onOpen'> & { test: PracticeTest }): ReactNode {
+  const score = isPart(test) ? undefined : scoreText(test);
   return (
     <View style={styles.row}>
       <ListRow
@@ -25,11 +27,10 @@ const TestRow = memo(function TestRow({
         title={testName(test)}
         detail={dotted(
           test.label && dayText(test.takenOn),
-          percentText(test.composite),
-          partText(test),
-          test.paper?.worksheet && 'Worksheet cutoffs'
+          score ? percentText(test.composite) : partText(test),
+          score && test.paper?.worksheet && `${score} ${BY_WORKSHEET}`
         )}
-        pill={scoreText(test)}
+        pill={score}
         onPress={() => onOpen(test.id)}
       />
     </View>
@@ -45,7 +46,7 @@ export function TestList({ tests, header, onOpen }: Props): ReactNode {
       renderItem={({ item }) => <TestRow test={item} onOpen={onOpen} />}
       ListHeaderComponent={header}
       keyboardShouldPersistTaps='handled'
-      initialNumToRender={6}
+      initialNumToRender={4}
       windowSize={5}
       contentContainerStyle={styles.list}
     />

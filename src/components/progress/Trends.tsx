@@ -1,22 +1,42 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { PracticeTest } from '../../data/types';
+import { useToday } from '../../hooks/useToday';
+import { briefDayText } from '../../lib/dates';
+import { outOfText } from '../../lib/history/historyWording';
+import type { Standing } from '../../lib/history/standing';
 import { sectionTrends, trendText } from '../../lib/history/trends';
+import { dotted } from '../../lib/wording';
+import { space } from '../../theme/tokens';
 import { FactList } from '../ui/FactList';
-import { Group } from '../ui/Group';
+import { Text } from '../ui/Text';
 
-type Props = { tests: readonly PracticeTest[] };
+type Props = { tests: readonly PracticeTest[]; standing: Standing };
 
-export const Trends = memo(function Trends({ tests }: Props): ReactNode {
-  const facts = sectionTrends(tests).map((trend) => ({
-    name: trend.section.name,
-    value: trendText(trend),
-    testID: `trend-${trend.id}`
-  }));
+export function Trends({ tests, standing }: Props): ReactNode {
+  const today = useToday();
+  const facts = sectionTrends(tests, standing).map((trend) => {
+    const { section, value, results } = trend;
+    const last = results.at(-1);
+    return {
+      name: section.name,
+      value: value === undefined ? 'Not tried yet' : outOfText(value, section.maxRaw),
+      detail: last && dotted(trendText(trend), `last on ${briefDayText(last.takenOn, today)}`),
+      testID: `trend-${section.id}`
+    };
+  });
   return (
-    facts.length > 0 && (
-      <Group title='Last three results'>
-        <FactList facts={facts} />
-      </Group>
-    )
+    <View style={styles.trends}>
+      <Text variant='small' tone='inkMuted'>
+        {standing.combined
+          ? 'Your standing counts each section’s newest results, until they add up to one exam. Too few are scaled up.'
+          : 'Your latest test was a whole one, so it is your standing.'}
+      </Text>
+      <FactList facts={facts} />
+    </View>
   );
+}
+
+const styles = StyleSheet.create({
+  trends: { gap: space.sm, marginBottom: space.sm }
 });

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { examWithId } from '../../data/catalog';
-import type { PracticeTest } from '../../data/types';
 import { useRoom } from '../../hooks/useRoom';
 import { dayText } from '../../lib/dates';
+import { BY_WORKSHEET, isByWorksheet } from '../../lib/history/historyWording';
+import { formatOfStanding, type Standing } from '../../lib/history/standing';
 import { formatOf } from '../../lib/setup/format';
-import { formatOfTest, hasSkipped } from '../../lib/history/records';
-import { savedSetupText } from '../../lib/history/historyWording';
-import { percentText, REST_ASSUMED } from '../../lib/wording';
+import { dotted, percentText, REST_ASSUMED, scoreText } from '../../lib/wording';
 import { space } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 import { LeadCard } from './LeadCard';
@@ -15,32 +14,38 @@ import { ScoreHeadline } from './ScoreHeadline';
 import { ScoreNumerals } from './ScoreNumerals';
 import { markerShift, ScaleMarker, ScoreScale } from './ScoreScale';
 
-type Props = { test: PracticeTest; caption: string; testID: string; onPress?: () => void };
+type Props = {
+  standing: Standing;
+  caption: string;
+  footnote?: string;
+  testID: string;
+  onPress?: () => void;
+};
 
-/** Shows what was stored, so that a later change of cutoffs does not rewrite history. */
-export function SavedScoreCard({ test, caption, testID, onPress }: Props): ReactNode {
+/** One test shows what was stored, so that a later change of cutoffs does not rewrite history. */
+export function SavedScoreCard({ standing, caption, footnote, testID, onPress }: Props): ReactNode {
   const { isNarrow } = useRoom();
-  const scores = { scoreLow: test.scoreLow, scoreHigh: test.scoreHigh };
-  const { table } = formatOfTest(test) ?? formatOf(examWithId(test.examId));
-  const notes = [savedSetupText(test), hasSkipped(test) && REST_ASSUMED].filter(Boolean).join('\n');
+  const { test, composite, scoreLow, scoreHigh } = standing;
+  const scores = { scoreLow, scoreHigh };
+  const { table, skipped } = formatOfStanding(standing) ?? formatOf(examWithId(test.examId));
+  const notes = dotted(
+    isByWorksheet(standing) && `${scoreText(standing)} ${BY_WORKSHEET}`,
+    footnote
+  );
   const aside = !isNarrow && styles.right;
   return (
     <LeadCard isCompact={isNarrow} testID={testID} onPress={onPress}>
       <Text variant='smallStrong' tone='onAccent' style={styles.spaced}>
         {caption}
       </Text>
-      {notes ? (
-        <Text variant='small' tone='onAccent' style={styles.spaced}>
-          {notes}
-        </Text>
-      ) : null}
       <ScoreHeadline
+        caption={skipped.length > 0 ? REST_ASSUMED : undefined}
         score={<ScoreNumerals {...scores} isCompact={isNarrow} />}
         isNarrow={isNarrow}
         isStacked={isNarrow}
       >
         <Text variant={isNarrow ? 'small' : 'figure'} tone='onAccent' style={aside}>
-          {percentText(test.composite)}
+          {percentText(composite)}
         </Text>
         <Text variant='small' tone='onAccent' style={aside}>
           {dayText(test.takenOn)}
@@ -49,8 +54,13 @@ export function SavedScoreCard({ test, caption, testID, onPress }: Props): React
       <ScoreScale
         table={table}
         {...scores}
-        marker={<ScaleMarker shift={markerShift(test.composite)} />}
+        marker={<ScaleMarker shift={markerShift(composite)} />}
       />
+      {notes ? (
+        <Text variant='small' tone='onAccent'>
+          {notes}
+        </Text>
+      ) : null}
     </LeadCard>
   );
 }

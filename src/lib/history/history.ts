@@ -51,3 +51,12 @@ export function historyOf(tests: readonly PracticeTest[]): ExamHistory | undefin
   );
   return { tests, classDays, latest, standings, best };
 }
+
+/** Fewer tests than this are quicker to look through than to filter, unless they are a class's. */
+const FILTERED_FROM = 10;
+
+export function isWorthFiltering(tests: readonly PracticeTest[]): boolean {
+  return tests.length >= FILTERED_FROM
+    ? tests.some(({ label }) => label)
+    : classDaysOf(tests).length > 0;
+}

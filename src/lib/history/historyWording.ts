@@ -49,6 +49,12 @@ export function savedSetupText(test: PracticeTest): string {
   );
 }
 
+export function zerosText(zeros: readonly Section[]): string {
+  return zeros.length > 1
+    ? `${zeros.length} sections count as 0. If they were not done, skip them.`
+    : `${zeros[0]?.name} counts as 0. If it was not done, skip it.`;
+}
+
 /** What tells a test from the exam's others. */
 export function testName(test: PracticeTest): string {
   return shownLabel(test.label) || dayText(test.takenOn);
@@ -104,9 +110,13 @@ export function tryNextText(standing: Standing): string {
   return section ? `Try ${inSentence(section)} next` : '';
 }
 
-export function classDayText({ day, tests }: ClassDay, goal: Goal, today: Day): string {
+export function onTrackText({ tests }: ClassDay, goal: Goal): string {
   const onTrack = tests.filter(({ scoreLow }) => scoreLow >= goal);
-  return `${briefDayText(day, today)}: ${onTrack.length} of ${tests.length} on track for a ${goal}`;
+  return `${onTrack.length} of ${tests.length} on track for a ${goal}`;
+}
+
+export function classDayText(classDay: ClassDay, goal: Goal, today: Day): string {
+  return `${briefDayText(classDay.day, today)}: ${onTrackText(classDay, goal)}`;
 }
 
 /** What the label filter found among this many tests. */

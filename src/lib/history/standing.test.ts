@@ -4,7 +4,7 @@ import { savedTest } from '../../../testing/examples';
 import { STANDING_CASES } from '../../../testing/standingCases';
 import { EXAMS, examWithId } from '../../data/catalog';
 import { planFor } from '../plan/plan';
-import { gainOn } from '../plan/planLines';
+import { targetOn } from '../plan/planLines';
 import { predict } from '../score/score';
 import { formatOf, yearsOf } from '../setup/format';
 import { scoreText } from '../wording';
@@ -57,7 +57,8 @@ function followed({ lines }, format, raw) {
   const after = { ...raw };
   for (const { id, maxRaw } of format.skipped)
     after[id] = first?.section ? first.needed : Math.ceil(((first?.needed ?? 0) * maxRaw) / 100);
-  for (const section of format.sections) after[section.id] += gainOn(lines, section);
+  for (const section of format.sections)
+    after[section.id] = targetOn(lines, section) ?? raw[section.id];
   for (let { gain, sections } of lines.filter(({ kind }) => kind === 'pooled'))
     for (const { id, maxRaw } of sections) {
       const spent = Math.min(gain, maxRaw - after[id]);

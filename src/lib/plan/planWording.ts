@@ -66,6 +66,8 @@ export function wordiestPlan(sections: readonly Section[]): Plan {
   return { goal: 4, status: 'needsWork', lines };
 }
 
+export const WORK_ON_NEXT = 'Work on this next';
+
 export function planTitle(plan: Plan | undefined): string {
-  return plan?.lines[0] && plan.lines[0].kind !== 'rest' ? 'Work on this next' : 'Your plan';
+  return plan?.lines[0] && plan.lines[0].kind !== 'rest' ? WORK_ON_NEXT : 'Your plan';
 }
