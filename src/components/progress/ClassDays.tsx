@@ -38,6 +38,6 @@ export function ClassDays({ classDays, examId }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  days: { marginVertical: space.sm },
+  days: { marginTop: space.sm },
   line: { paddingVertical: space.xs }
 });

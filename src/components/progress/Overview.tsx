@@ -44,5 +44,5 @@ export const Overview = memo(function Overview({ exam, history }: Props): ReactN
 
 const styles = StyleSheet.create({
   overview: { marginTop: space.xs },
-  chart: { marginBottom: space.sm }
+  chart: { marginTop: space.xs, marginBottom: space.sm }
 });

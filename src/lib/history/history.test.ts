@@ -1,6 +1,6 @@
 import { savedTest } from '../../../testing/examples';
 import { classDaysOf } from './classDays';
-import { examSummaries, historyOf, inDateOrder, summaryOf } from './history';
+import { examSummaries, historyOf, inDateOrder, isWorthFiltering, summaryOf } from './history';
 import { lastExamId, newestWrite } from './lastExam';
 
 const early = savedTest('biology', [50], '2026-11-01');
@@ -43,6 +43,15 @@ test.each([
   ['one name spelled two ways', [...'ABCDEF', 'Zoë O’Brien', 'zoe obrien'], 0]
 ])('a date with %s', (_, labels, classDays) => {
   expect(classDaysOf(classOf(labels))).toHaveLength(classDays);
+});
+
+test.each([
+  ['a class day', [...'ABCDEFGH'], true],
+  ['nine tests of one student', [...'AAAAAAAAA'], false],
+  ['ten tests, one with a label', ['A', ...Array(9)], true],
+  ['ten tests without labels', [...Array(10)], false]
+])('the filter with %s', (_, labels, isOffered) => {
+  expect(isWorthFiltering(classOf(labels))).toBe(isOffered);
 });
 
 test('with a class day nothing is combined, and class days come newest first', () => {

@@ -50,6 +50,16 @@ test('a score by worksheet says so, until it is combined with a part', () => {
   );
 });
 
+test('a latest above the best says what it assumes', () => {
+  const tests = [
+    savedTest('statistics', [28, 3, 3, 2, 2, 3, 2]),
+    savedTest('statistics', [null, 9, null, null, null], TODAY, { year: '2026-27' })
+  ];
+  expect(progressSummaryText(historyOf(tests))).toBe(
+    'Best: 4 (65.6%) · Latest: 5 (79.5%) if the rest goes as well'
+  );
+});
+
 test('a class day counts those clear of a close call', () => {
   expect(classDayText(classDaysOf(classful)[0], 4, TODAY)).toBe('Jan 4: 3 of 8 on track for a 4');
 });

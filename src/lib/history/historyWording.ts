@@ -6,13 +6,13 @@ import { inSentence } from '../plan/planWording';
 import { pointsOf, rawOf } from '../score/score';
 import { countOf, ofKind } from '../setup/format';
 import { settingsText, worksheetText, yearText } from '../setup/setupWording';
-import { countText, dotted, percentText, scoreText } from '../wording';
+import { countText, dotted, percentText, REST_ASSUMED, scoreText } from '../wording';
 import type { ClassDay } from './classDays';
 import { summaryOf, type ExamHistory } from './history';
 import { formatOfTest, isPart, setupOf } from './records';
 import { byItself, sectionToTry, type Standing } from './standing';
 
-const SECTIONS_NAMED = 3;
+const SECTIONS_NAMED = 2;
 const LABELS_NAMED = 3;
 
 export const BY_WORKSHEET = 'by worksheet';
@@ -21,7 +21,7 @@ export function outOfText(value: number, maxRaw: number): string {
   return `${value} / ${maxRaw}`;
 }
 
-/** What a part was: "DBQ 5 / 7". With more than three sections, the tasks are summed. */
+/** What a part was: "DBQ 5 / 7". With more than two sections, the tasks are summed. */
 export function partText(test: PracticeTest): string {
   const sections = formatOfTest(test)?.sections;
   if (!sections) return 'Part of an exam';
@@ -131,7 +131,9 @@ export function foundText(found: readonly PracticeTest[], total: number): string
 }
 
 export function progressSummaryText({ best, latest }: ExamHistory): string {
-  return dotted(`Best: ${standingText(best)}`, `Latest: ${standingText(latest)}`);
+  // Only a standing with a section untried can be above the best.
+  const proviso = latest.composite > best.composite ? ` ${REST_ASSUMED.toLowerCase()}` : '';
+  return dotted(`Best: ${standingText(best)}`, `Latest: ${standingText(latest)}${proviso}`);
 }
 
 export function chartText({ standings, best, latest }: ExamHistory): string {
