@@ -47,7 +47,7 @@ export function TestList({ tests, header, onOpen }: Props): ReactNode {
       ListHeaderComponent={header}
       keyboardShouldPersistTaps='handled'
       initialNumToRender={4}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={styles.list}
     />
   );
