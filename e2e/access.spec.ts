@@ -85,7 +85,7 @@ test('Tab reaches each control of the Calculator with a visible ring, and none o
   page
 }) => {
   await app.open('/progress/cs-principles');
-  await app.button('Enter a result').tap();
+  await app.button('Add a result').tap();
   await app.id('increase-mc').tap();
   await app.button('Close').focus();
   const stops = [];

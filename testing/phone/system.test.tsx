@@ -111,6 +111,7 @@ test('a screen reader takes the score, the chart and each fact as one item', asy
   await launch({ stored });
   await tap('used-us-history');
   expect(screen.getByRole('img', { name: /^Chart of 1 test/ })).toBeOnTheScreen();
+  await tap('trends');
   expect(control('trend-mc').props.accessible).toBe(true);
   await tap('test-row', 'edit');
   expect(control('predicted-score').props.accessible).toBe(true);
