@@ -99,7 +99,7 @@ test('a Hebrew label reorders nothing beside it', async ({ app }) => {
   expect([label, day < composite]).toEqual([day, true]);
 });
 
-test('the goal on Progress marks its cutoff and is the Calculator’s goal', async ({ app }) => {
+test('the goal on Progress highlights its cutoff and is the Calculator’s goal', async ({ app }) => {
   await app.open('/progress/us-history', { tests: [history] });
   await app.id('goal-5').tap();
   await expect(app.page.locator('[data-testid^=cutoff-]')).toHaveText([

@@ -1,6 +1,7 @@
 import { savedTest } from '../testing/examples';
 import released from '../testing/released/1.0.0.json';
 import withSetups from '../testing/released/1.1.0.json';
+import withBlanks from '../testing/released/1.2.0.json';
 import { App, expect, test } from './support/app';
 
 const earlier = savedTest('biology', [30]);
@@ -215,21 +216,27 @@ test('what release 1.0.0 stored opens whole', async ({ app }) => {
   expect((await app.stored()).slice(0, -1)).toEqual(released.tests);
 });
 
-test('what release 1.1.0 stored opens whole, and an edit that changes nothing stores the same', async ({
-  app
-}) => {
+test('the year and the route that release 1.1.0 stored still hold', async ({ app }) => {
   await app.open('/calculator/statistics', withSetups);
   await expect(app.id('paper')).toContainText('May 2027');
   await app.tap('increase-mc');
   await expect(app.id('plan-route')).toHaveText('Fewest points');
-  for (const { id, composite } of withSetups.tests) {
-    await app.open(`/test/${id}`);
-    await app.id('edit').tap();
-    await expect(app.id('composite')).toHaveText(`${composite}%`);
-    await app.id('save').tap();
-    await expect(app.id('test-detail')).toContainText(`${composite}%`);
-  }
-  expect(await app.stored()).toEqual(
-    withSetups.tests.map((saved) => ({ ...saved, updatedAt: expect.any(Number) }))
-  );
 });
+
+for (const [release, stored] of Object.entries({ '1.1.0': withSetups, '1.2.0': withBlanks })) {
+  test(`what release ${release} stored opens whole, and an edit that changes nothing stores the same`, async ({
+    app
+  }) => {
+    await app.open('/', stored);
+    for (const { id, composite } of stored.tests) {
+      await app.open(`/test/${id}`);
+      await app.id('edit').tap();
+      await expect(app.id('composite')).toHaveText(`${composite}%`);
+      await app.id('save').tap();
+      await expect(app.id('test-detail')).toContainText(`${composite}%`);
+    }
+    expect(await app.stored()).toEqual(
+      stored.tests.map((saved) => ({ ...saved, updatedAt: expect.any(Number) }))
+    );
+  });
+}

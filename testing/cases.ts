@@ -1,4 +1,4 @@
-// `raw` lists a paper's values in the order of its exam's sections.
+// `raw` lists a test's values in the order of its exam's sections.
 
 export const SCORE_CASES = [
   {
@@ -318,7 +318,7 @@ export const SETUP_CASES = [
     raw: [43, 22],
     composite: 67.4,
     score: '4',
-    why: 'an older paper'
+    why: 'an older test'
   },
   {
     exam: 'us-history',

@@ -59,7 +59,7 @@ describe.each(FORMATS)('$name', (format) => {
     }
   });
 
-  test('zeros give a 1 and full marks a clear 5', () => {
+  test('zeros give a 1 and a perfect result a clear 5', () => {
     const fullWorth = rawFrom(
       format,
       sections.map(({ maxRaw }) => maxRaw)

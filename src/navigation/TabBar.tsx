@@ -3,6 +3,7 @@ import { Platform, useWindowDimensions, View } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Icon } from '../components/ui/Icon';
 import { Tappable } from '../components/ui/Tappable';
+import { useForgetLastTap } from '../components/ui/TapShield';
 import { Text } from '../components/ui/Text';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { themedStyles } from '../theme/theming';
@@ -23,13 +24,17 @@ type TabProps = Pick<BottomTabBarProps, 'navigation'> & {
 const TabButton = memo(function TabButton({ name, isShown, navigation }: TabProps): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const forgetLastTap = useForgetLastTap();
   const tone = isShown ? 'accentInk' : 'inkMuted';
   return (
     <Tappable
       role={ROLE}
       aria-label={name}
       aria-selected={isShown}
-      onPress={() => navigation.navigate(name)}
+      onPress={() => {
+        forgetLastTap();
+        navigation.navigate(name);
+      }}
       style={styles.tab}
     >
       <Icon name={TAB_ICONS[name]} color={tone} />

@@ -30,6 +30,12 @@ export function useShieldLastTap(): () => void {
   return useTaps().getState().shieldLast;
 }
 
+/** Gives a function for a control that stays under the finger, and so needs no shield. */
+export function useForgetLastTap(): () => void {
+  const taps = useTaps();
+  return () => taps.setState({ last: undefined });
+}
+
 function Shield(): ReactNode {
   const taps = useTaps();
   const spot = useStore(taps, ({ shielded }) => shielded);

@@ -73,7 +73,7 @@ function fillGreedily(groups: Group[], need: number): PlanLine[] {
 export function fewestRoute(format: Format, raw: RawScores, aim: number): PlanLine[] {
   const openings = openingsByValue(format, raw);
   const shortfall = aim - pointsOf(format, raw);
-  // Counted from the rounded points, so near the top it can exceed what full marks would add.
+  // Counted from the rounded points, so near the top it can exceed what a perfect result would add.
   const need = Math.min(
     headroomOf(openings),
     Math.ceil((shortfall * unitValuesOf(format).fullWorth) / format.table.top)

@@ -21,7 +21,7 @@ test.each(PUBLISHED_CASES)('$exam agrees with $composite from $from', (example) 
   expect(Math.abs(gap)).toBeLessThanOrEqual(5);
 });
 
-test.each(SETUP_CASES)('$exam on another paper is "$score": $why', (example) => {
+test.each(SETUP_CASES)('$exam in another setup is "$score": $why', (example) => {
   const { year, ...settings } = example.paper;
   const { format, raw } = testFrom(example.exam, example.raw, settings, year);
   expect(predict(format, raw).composite).toBe(example.composite);
