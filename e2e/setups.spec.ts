@@ -46,7 +46,7 @@ test('one essay takes one more tap, which can be taken back', async ({ app }) =>
   await app.open('/calculator/us-history');
   await app.finger.slide(app.id('slider-dbq'), 5);
   await app.expectScore('1', '17.9%');
-  await app.button('Skip them → 4').tap();
+  await app.button('Skip them → 4').dblclick();
   await app.expectScore('4', '71.4%');
   await expect(app.text('If the rest goes as well')).toBeVisible();
   await expect(app.id('plan-line')).toHaveText(['For a 4, you need 57% of the rest']);
@@ -67,6 +67,9 @@ test('a quiz starts from a tap on "/ 55"', async ({ app, page }) => {
   expect(await app.stored()).toMatchObject([
     { raw: { mc: 18 }, composite: 72, paper: { questions: 25 } }
   ]);
+  await app.tap('out-of-mc');
+  await page.clock.runFor(200);
+  await expect(app.id('question-count')).toBeFocused();
 });
 
 test('a prep book with other counts, by keyboard alone', async ({ app, page }) => {

@@ -67,7 +67,7 @@ test('the title bar names what is set, and the sheet gives every number', () => 
   };
   expect([setupText({ year: '2025-26' }), setupText(setup), settingsText(setup)]).toEqual([
     '',
-    'May 2027 format · 25 questions · One total · Worksheet',
+    'May 2027 · 25 questions · One total · Worksheet',
     '25 questions · One total of 45 · 100 worksheet points (60 for multiple choice): a 2 from 27, a 3 from 42, a 4 from 58, a 5 from 72'
   ]);
 });

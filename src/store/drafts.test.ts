@@ -148,6 +148,17 @@ test('an emptied draft is dated today again, and keeps a setup that no test has'
   expect([calculus().store.getState().takenOn, calculus().setup().questions]).toEqual([null, 50]);
 });
 
+test('a question count that was put back stays so', async () => {
+  await calculus().enter({ mc: 30 }).save();
+  const quiz = calculus()
+    .setUp({ texts: { questions: '20' } })
+    .enter({ mc: 15 });
+  await quiz.save();
+  resetDraft(quiz.store);
+  quiz.setUp({ texts: { questions: '45' } });
+  expect(calculus().setup()).toEqual({ year: YEAR });
+});
+
 test('work is unsaved while any draft has results, or the one on show has a date', async () => {
   const calculator = calculus().enter({ mc: 40 });
   expect(hasUnsavedWork()).toBe(true);

@@ -36,10 +36,9 @@ export function openEdit(exam: Exam, testId: string): DraftStore | undefined {
   return setup ? createStore(() => editDraft(exam, setup, test)) : undefined;
 }
 
-function hasUnsavedSetup(draft: Draft): boolean {
-  const known = [onShow(freshDraft(draft.exam)).setup, ...testsOf(draft.exam.id).map(setupOf)];
-  const own = setupKey(onShow(draft).setup);
-  return !known.some((setup) => setup && setupKey(setup) === own);
+/** Whether a fresh draft would be set up otherwise. */
+function hasOwnSetup(draft: Draft): boolean {
+  return setupKey(onShow(draft).setup) !== setupKey(onShow(freshDraft(draft.exam)).setup);
 }
 
 /** What of a draft outlasts leaving it, if anything does. */
@@ -48,7 +47,7 @@ function worthKeeping(draft: Draft): Draft | undefined {
   const left = untied(draft);
   // Results can be out of sight, in the other year's sections.
   if (isUnsaved(left) || Object.values(left.entries).some((entry) => entry?.value)) return left;
-  return hasUnsavedSetup(left) ? { ...reset(left), takenOn: null } : undefined;
+  return hasOwnSetup(left) ? { ...reset(left), takenOn: null } : undefined;
 }
 
 /** Makes the draft the one on screen, until the returned function is called. */

@@ -5,6 +5,7 @@ import { BLANKS_INVITATION, blanksSwitchText, blanksText } from '../../lib/draft
 import { themedStyles } from '../../theme/theming';
 import { corner, size, space } from '../../theme/tokens';
 import { Tappable } from '../ui/Tappable';
+import { useShieldLastTap } from '../ui/TapShield';
 import { Text } from '../ui/Text';
 import { useTextRoom } from '../ui/useTextRoom';
 
@@ -20,6 +21,7 @@ type Props = {
 export function BlanksStrip({ isLoose, isStacked }: Props): ReactNode {
   const styles = useStyles();
   const store = useDraftStore();
+  const shieldLastTap = useShieldLastTap();
   const words = useDraft(blanksText);
   const offer = useDraft(blanksSwitchText);
   const roomFor = useTextRoom(2 * space.xxl);
@@ -39,7 +41,10 @@ export function BlanksStrip({ isLoose, isStacked }: Props): ReactNode {
         <Tappable
           testID='skip-blanks'
           style={styles.offer}
-          onPress={() => store.setState(({ skipsBlanks }) => ({ skipsBlanks: !skipsBlanks }))}
+          onPress={() => {
+            shieldLastTap();
+            store.setState(({ skipsBlanks }) => ({ skipsBlanks: !skipsBlanks }));
+          }}
           pressedStyle={styles.pressed}
         >
           <Text variant='smallStrong' style={styles.offerWords}>

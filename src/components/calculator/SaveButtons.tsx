@@ -4,7 +4,7 @@ import { useAfterRedraw } from '../../hooks/useAfterRedraw';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { useToday } from '../../hooks/useToday';
 import { briefDayText } from '../../lib/dates';
-import { hasResults } from '../../lib/draft/draft';
+import { hasResults, resultsOf } from '../../lib/draft/draft';
 import { droppedText } from '../../lib/draft/draftWording';
 import { firstSlip, showSlip } from '../../lib/draft/entering';
 import { dayTaken, offersBothWays, saveOffer, type SaveWay } from '../../lib/draft/saveRules';
@@ -16,7 +16,11 @@ import { Confirm } from '../ui/Confirm';
 import { LABEL_FIELD, type RowFields } from './useRowFields';
 
 const TITLES = { save: 'Save', saved: 'Saved', new: 'Save new', update: 'Update' };
-const HINTS = { slip: 'Check a number', allZeros: 'Enter a result first' };
+const HINTS = {
+  slip: 'Check a number',
+  empty: 'Enter a result first',
+  allZeros: 'All results are 0'
+};
 
 type Props = { ref: Ref<View>; fields: RowFields; onSaved?: () => void };
 
@@ -26,7 +30,13 @@ export function SaveButtons({ ref, fields, onSaved }: Props): ReactNode {
   const today = useToday();
   const afterRedraw = useAfterRedraw();
   const blocker = useDraft((draft) =>
-    firstSlip(draft) ? 'slip' : hasResults(draft) ? undefined : 'allZeros'
+    firstSlip(draft)
+      ? 'slip'
+      : hasResults(draft)
+        ? undefined
+        : resultsOf(draft).isEmpty
+          ? 'empty'
+          : 'allZeros'
   );
   const offer = useDraft(saveOffer);
   const hasBothWays = useDraft(offersBothWays);
@@ -81,7 +91,7 @@ export function SaveButtons({ ref, fields, onSaved }: Props): ReactNode {
         title={TITLES[offer]}
         look={offer === 'saved' ? 'soft' : 'primary'}
         isSmall={hasBothWays}
-        disabled={blocker === 'allZeros'}
+        disabled={blocker === 'empty' || blocker === 'allZeros'}
         note={notes.filter(Boolean).join('\n')}
         onPress={() => save(mainWay)}
         style={[styles.button, { minHeight }]}

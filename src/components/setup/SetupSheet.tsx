@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useAfterRedraw } from '../../hooks/useAfterRedraw';
 import { useDraftStore } from '../../hooks/useDraft';
 import { useKeptInView } from '../../hooks/useKeptInView';
 import { dayText } from '../../lib/dates';
@@ -50,6 +51,7 @@ export function SetupSheet({ start, onClose }: Props): ReactNode {
   const styles = useStyles();
   const view = useKeptInView();
   const fields = useFields();
+  const afterRedraw = useAfterRedraw();
   const worksheetBox = useRef<View>(null);
   const store = useDraftStore();
   const draft = store.getState();
@@ -107,7 +109,8 @@ export function SetupSheet({ start, onClose }: Props): ReactNode {
       isTall
       name='Test setup'
       onDismiss={finish}
-      onShow={() => start !== 'top' && enter(start)}
+      // A browser's dialog first gives the focus to its top control.
+      onShow={() => start !== 'top' && afterRedraw(() => enter(start))}
     >
       <ScrollView {...view.scrollerProps}>
         <View {...view.contentProps} style={styles.content}>

@@ -28,10 +28,12 @@ export function settingsText({ questions, freeResponsePoints, worksheet }: Setup
 
 /** What is set, in a few words. Empty for the default setup. */
 export function setupText({ year, questions, freeResponsePoints, worksheet }: Setup): string {
-  return dotted(
-    year !== DEFAULT_YEAR && `${yearText(year)} format`,
+  const settings = [
     settingsText({ questions }),
     freeResponsePoints !== undefined && 'One total',
     worksheet && 'Worksheet'
-  );
+  ].filter(Boolean);
+  // The title bar has room for one line.
+  const noun = settings.length < 2 ? ' format' : '';
+  return dotted(year !== DEFAULT_YEAR && yearText(year) + noun, ...settings);
 }
