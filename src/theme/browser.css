@@ -10,3 +10,8 @@ body {
   inset: 0;
   transform: translate(0);
 }
+
+/* As on a phone, a scroller does not follow words that move within it. */
+div {
+  overflow-anchor: none;
+}
