@@ -66,14 +66,14 @@ async function write(visit, way) {
   const isEdit = visit.outside !== undefined;
   const offer = visit.calculator.offer();
   const isUpdate = isEdit || (way === 'update' && offer !== 'save');
-  const isSaved =
+  const equalsRecord =
     !isEdit &&
     visit.tied !== undefined &&
     gistOf(visit.examId, visit.screen) === gistOf(visit.examId, visit.records[visit.tied]);
   const hasResults = valuesIn(visit.examId, visit.screen).some(Boolean);
-  expect(await visit.calculator[isUpdate ? 'update' : 'save']()).toBe(hasResults && !isSaved);
+  expect(await visit.calculator[isUpdate ? 'update' : 'save']()).toBe(hasResults && !equalsRecord);
   expect(sections()).toEqual(sectionsIn(visit.examId, visit.screen.setup));
-  if (!hasResults || isSaved) return;
+  if (!hasResults || equalsRecord) return;
   if (!isUpdate) visit.tied = visit.records.length;
   const [place, before] = [visit.tied, visit.records[visit.tied]];
   visit.records[place] = { ...visit.screen, takenOn: before?.takenOn ?? dayOf(now) };

@@ -18,7 +18,7 @@ export function LabelAndDate({ fields, isNarrow, onDone }: Props): ReactNode {
   const label = useDraft((draft) => draft.label);
   // A date is wider than "Today".
   const hasDate = useDraft(({ takenOn }) => takenOn !== null);
-  const isSaved = useDraft(
+  const isLastSavedLabel = useDraft(
     ({ tie }) => tie.kind === 'saved' && tie.test.label === keptLabel(label)
   );
   const note = keptLabel(label) !== label.trim() ? CLIPPED_NOTE : '';
@@ -26,7 +26,7 @@ export function LabelAndDate({ fields, isNarrow, onDone }: Props): ReactNode {
     <>
       <View style={[styles.fields, !isNarrow && styles.sideBySide]}>
         <SelectingField
-          selects={isSaved}
+          selects={isLastSavedLabel}
           ref={fields.refFor(LABEL_FIELD)}
           testID='label'
           aria-label='Label (optional)'

@@ -1,7 +1,7 @@
 import type { Section } from '../../data/types';
 import { predict } from '../score/score';
 import { countText, scoreText } from '../wording';
-import { blanksOf, resultsIf, resultsOf, type Draft } from './draft';
+import { blanksOf, onShow, resultsIf, resultsOf, type Draft } from './draft';
 import { shownAt, slipOf } from './entering';
 import { droppedSections } from './saveRules';
 
@@ -31,8 +31,13 @@ export function blanksSwitchText(draft: Draft): string {
 export function slipText(draft: Draft, section: Section): string {
   const slip = slipOf(draft, section);
   if (!slip) return '';
+  // A quiz's count carries on through the day, so it may be the count that is wrong.
+  const hasOwnCount = section.kind === 'mc' && onShow(draft).setup.questions !== undefined;
+  const wayOut = hasOwnCount ? `. Tap / ${section.maxRaw} to change that` : '';
   const fault =
-    slip === 'notWhole' ? 'Enter a whole number' : `Counts as the maximum, ${section.maxRaw}`;
+    slip === 'notWhole'
+      ? 'Enter a whole number'
+      : `Counts as the maximum, ${section.maxRaw}${wayOut}`;
   return shownAt(draft, section) === undefined ? fault : `Not saved yet. ${fault}`;
 }
 

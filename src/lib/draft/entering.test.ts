@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { examWithId } from '../../data/catalog';
-import { newDraft, reset, valueOf } from './draft';
+import { newDraft, onShow, reset, valueOf } from './draft';
 import { blanksSwitchText, blanksText, slipText } from './draftWording';
 import {
   entryOf,
@@ -113,4 +113,12 @@ test('the second half of a double tap does not accept a number over the maximum'
     dbq,
     undefined
   ]);
+});
+
+test('more correct than a quiz’s count says how to change the count', () => {
+  const quiz = newDraft(exam, { year: '2025-26', questions: 25 });
+  const [choice] = onShow(quiz).sections;
+  expect(slipText(typeValue(quiz, choice, '40'), choice)).toBe(
+    'Counts as the maximum, 25. Tap / 25 to change that'
+  );
 });

@@ -75,7 +75,7 @@ export function resultText(test: PracticeTest): string {
   return isPart(test) ? partText(test) : standingText(byItself(test));
 }
 
-function effectText(part: PracticeTest, tests: readonly PracticeTest[]): string {
+function standingNewsText(part: PracticeTest, tests: readonly PracticeTest[]): string {
   const summary = summaryOf(tests);
   return summary?.classDays.length === 0
     ? `Your standing is now ${standingText(summary.latest)}`
@@ -93,7 +93,7 @@ export function savedText(
     `${verb} ${resultText(test)}`,
     shownLabel(test.label),
     test.takenOn !== today && briefDayText(test.takenOn, today),
-    isPart(test) && effectText(test, tests)
+    isPart(test) && standingNewsText(test, tests)
   );
 }
 
