@@ -36,9 +36,13 @@ export function openEdit(exam: Exam, testId: string): DraftStore | undefined {
   return setup ? createStore(() => editDraft(exam, setup, test)) : undefined;
 }
 
-/** Whether a fresh draft would be set up otherwise. */
+/** Whether neither a fresh draft nor a saved test's settings would bring this setup back. */
 function hasOwnSetup(draft: Draft): boolean {
-  return setupKey(onShow(draft).setup) !== setupKey(onShow(freshDraft(draft.exam)).setup);
+  const saved = testsOf(draft.exam.id).map(setupOf).filter(hasSettings);
+  const own = setupKey(onShow(draft).setup);
+  return ![onShow(freshDraft(draft.exam)).setup, ...saved].some(
+    (setup) => setup && setupKey(setup) === own
+  );
 }
 
 /** What of a draft outlasts leaving it, if anything does. */
