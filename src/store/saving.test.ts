@@ -159,3 +159,14 @@ test('Undo brings back what Reset wiped, and lapses with the next change or on l
     expect(toast()).toBeNull();
   }
 });
+
+test.each([
+  ['failed', true],
+  ['deviceFull', true],
+  ['gone', false],
+  ['changed', false]
+])('whether an offer whose write ended as %s is made again', (outcome, isOffered) => {
+  const retry = { title: 'Undo', accept: () => {} };
+  reportWrite(outcome, retry);
+  expect(toast().offer).toBe(isOffered ? retry : undefined);
+});

@@ -20,10 +20,8 @@ export async function skipLikelyBlanks(test: PracticeTest): Promise<void> {
   const outcome = await updateTest(part, test);
   if (outcome === 'done') showToast(savedText('Updated', part, testsOf(test.examId), dayOf(now)));
   else
-    reportWrite(
-      outcome,
-      outcome === 'failed'
-        ? { title: skipText(ids.length), accept: () => void skipLikelyBlanks(test) }
-        : undefined
-    );
+    reportWrite(outcome, {
+      title: skipText(ids.length),
+      accept: () => void skipLikelyBlanks(test)
+    });
 }

@@ -44,18 +44,21 @@ const FAILURES: Record<Exclude<Outcome, 'done'>, string> = {
   changed: "Couldn't save: this test was changed in another tab. Close it and edit it again."
 };
 
+/** Trying again cannot bring back a test that another tab deleted or changed. */
+function failure(outcome: Exclude<Outcome, 'done'>, retry?: Offer): ToastMessage {
+  const offer = outcome === 'gone' || outcome === 'changed' ? undefined : retry;
+  return { id: (lastId += 1), text: FAILURES[outcome], isError: true, offer };
+}
+
 /** Says why a write did not happen. One that did takes back any such message. */
 export function reportWrite(outcome: Outcome, retry?: Offer): void {
   if (outcome === 'done') hideToastIf(({ isError }) => isError);
-  else showToast(FAILURES[outcome], { isError: true, offer: retry });
+  else useToast.setState({ message: failure(outcome, retry) });
 }
 
 /** As `reportWrite`, for the test on screen: only saving it, or leaving, takes the message back. */
 export function reportSave(outcome: Outcome, retry?: Offer): void {
-  const failedSave =
-    outcome === 'done'
-      ? null
-      : { id: (lastId += 1), text: FAILURES[outcome], isError: true, offer: retry };
+  const failedSave = outcome === 'done' ? null : failure(outcome, retry);
   useToast.setState({ message: null, failedSave });
 }
 
