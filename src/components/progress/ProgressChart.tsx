@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 import type { Exam } from '../../data/types';
 import { dayText } from '../../lib/dates';
@@ -11,7 +11,8 @@ import type { Standing } from '../../lib/history/standing';
 import { dotted } from '../../lib/wording';
 import { useTextScale } from '../../theme/textScale';
 import { usePalette } from '../../theme/theming';
-import { size, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
+import { useColumnWidth } from '../../theme/useColumnWidth';
 import { Text } from '../ui/Text';
 import { ChartHighlights, type Spot } from './ChartHighlights';
 import { CutoffLines } from './CutoffLines';
@@ -31,8 +32,7 @@ type Props = { exam: Exam; history: ExamHistory };
 export function ProgressChart({ exam, history }: Props): ReactNode {
   const { accent, page } = usePalette();
   const scale = useTextScale();
-  // From the window and not a measurement, so that the chart is in the screen's first frame.
-  const width = Math.min(useWindowDimensions().width, size.column) - 2 * space.lg;
+  const width = useColumnWidth() - 2 * space.lg;
   const plotWidth = width - CUTOFF_LABEL_WIDTH * scale;
   const { standings, best, latest } = history;
   const line = thinned(

@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { useTextScale } from '../../theme/textScale';
-import { size, typeScale } from '../../theme/tokens';
+import { typeScale } from '../../theme/tokens';
+import { useColumnWidth } from '../../theme/useColumnWidth';
 
 /** The mean width of a character of our sentences in Inter, as a share of the type size. */
 const CHARACTER = 0.52;
@@ -13,7 +13,7 @@ type Text = { words: string; type?: keyof typeof typeScale; beside?: string };
  */
 export function useTextRoom(margins: number): (text: Text) => number {
   const scale = useTextScale();
-  const width = Math.min(useWindowDimensions().width, size.column) - margins;
+  const width = useColumnWidth() - margins;
   return ({ words, type = 'sm', beside = '' }) => {
     const { fontSize, lineHeight } = typeScale[type];
     const perLine = Math.max(1, Math.floor(width / (CHARACTER * fontSize * scale)) - beside.length);
